@@ -1,0 +1,1 @@
+"""Development entry point, fakes and seed data. The release package never imports this."""

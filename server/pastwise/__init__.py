@@ -1,0 +1,1 @@
+"""The Pastwise API, worker and command line."""

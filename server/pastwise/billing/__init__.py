@@ -1,0 +1,1 @@
+"""Store purchase verification and entitlements."""

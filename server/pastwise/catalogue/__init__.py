@@ -1,0 +1,1 @@
+"""Courses, materials, answer keys, solutions and search."""

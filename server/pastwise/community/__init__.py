@@ -1,0 +1,1 @@
+"""Material requests, replies, blocks and live events."""

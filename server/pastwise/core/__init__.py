@@ -1,0 +1,1 @@
+"""Settings, database access and HTTP infrastructure that every package uses."""

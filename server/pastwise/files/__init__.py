@@ -1,0 +1,1 @@
+"""Access checks and streaming for stored files."""

@@ -1,0 +1,18 @@
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+import pastwise.application  # noqa: F401 (registers every model on Base.metadata)
+from pastwise.core.database import get_sqlalchemy_url
+from pastwise.core.jobs import ScheduledJobRun  # noqa: F401
+from pastwise.core.models import Base
+from pastwise.core.settings import DatabaseSettings, load_settings
+
+database_url = (
+    context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
+)
+engine = create_engine(get_sqlalchemy_url(database_url), poolclass=NullPool)
+
+with engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,1 @@
+"""The moderation queue, takedowns and reports."""

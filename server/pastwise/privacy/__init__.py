@@ -1,0 +1,1 @@
+"""Legal documents, data export and account deletion."""

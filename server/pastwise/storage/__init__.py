@@ -1,0 +1,1 @@
+"""Stored files, document processing and page text."""

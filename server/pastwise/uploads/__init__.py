@@ -1,0 +1,1 @@
+"""Uploads from the app and imports from CSV files."""

@@ -1,0 +1,1 @@
+"""The daily quota and trending materials."""

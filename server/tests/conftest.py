@@ -1,0 +1,114 @@
+import asyncio
+from contextlib import asynccontextmanager
+
+import httpx
+import pytest
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import text
+from typer.testing import CliRunner
+
+from dev.database import create_temporary_database
+from dev.mailer import ConsoleMailer
+from dev.settings import create_settings
+from pastwise.application import create_app
+from pastwise.cli import app as cli_app
+from pastwise.core.database import open_database
+from pastwise.core.models import Base
+from pastwise.storage.file_storage import FileStorage
+from tests.factory import Factory
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@asynccontextmanager
+async def open_client(app):
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
+        yield client
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database("pastwise_test") as database_url:
+        yield database_url
+
+
+@pytest.fixture(scope="session")
+async def shared_session_factory(database_url):
+    async with open_database(database_url) as session_factory:
+        yield session_factory
+
+
+@pytest.fixture
+async def session_factory(shared_session_factory):
+    """A session factory on an empty database."""
+    async with shared_session_factory.begin() as db_session:
+        tables = reversed(Base.metadata.sorted_tables)
+        await db_session.execute(text("; ".join(f"DELETE FROM {table.name}" for table in tables)))
+    return shared_session_factory
+
+
+@pytest.fixture
+async def db_session(session_factory):
+    async with session_factory() as db_session:
+        yield db_session
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return create_settings(database_url, tmp_path / "storage")
+
+
+@pytest.fixture
+def file_storage(settings):
+    return FileStorage(settings.storage_directory)
+
+
+@pytest.fixture
+def mailer():
+    return ConsoleMailer()
+
+
+@pytest.fixture
+def store_verifiers():
+    return {}
+
+
+@pytest.fixture
+async def app(settings, mailer, store_verifiers, session_factory):
+    """The application without its lifespan, on the connection pool that the tests share."""
+    app = create_app(settings, mailer, store_verifiers)
+    app.state.session_factory = session_factory
+    return app
+
+
+@pytest.fixture
+async def client(app):
+    async with open_client(app) as client:
+        yield client
+
+
+@pytest.fixture
+def factory(session_factory, settings, file_storage):
+    return Factory(session_factory, settings, file_storage)
+
+
+@pytest.fixture
+def run_command(settings, session_factory):
+    """Run a `pastwise` command in a thread, because commands start their own event loop."""
+    environment = {
+        "DATABASE_URL": settings.database_url,
+        "STORAGE_DIRECTORY": str(settings.storage_directory),
+    }
+
+    async def invoke_command(*arguments):
+        return await asyncio.to_thread(
+            CliRunner().invoke,
+            cli_app,
+            [str(argument) for argument in arguments],
+            env=environment,
+            catch_exceptions=False,
+        )
+
+    return invoke_command
