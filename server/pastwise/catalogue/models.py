@@ -14,7 +14,14 @@ from sqlalchemy import (
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
-from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
+from sqlalchemy.orm import (
+    Mapped,
+    column_property,
+    declared_attr,
+    mapped_column,
+    query_expression,
+    relationship,
+)
 
 from pastwise.accounts.models import User
 from pastwise.core.models import Base, CreationTime, UuidPrimaryKey, create_enum_type
@@ -22,6 +29,7 @@ from pastwise.storage.models import Document
 
 DELETED_AUTHOR_NAME = "Former student"
 ANSWER_KEY_PRODUCT_PREFIX = "key_"
+LEVELS = (100, 200, 300, 400, 500, 600, 700)
 
 
 class Semester(StrEnum):
@@ -85,10 +93,16 @@ class Course(Base):
     is_general: Mapped[bool] = mapped_column(default=False)
 
     department: Mapped[Department] = relationship(lazy="joined", innerjoin=True)
+    # The number of approved materials. Only `select_courses` loads it.
+    material_count: Mapped[int] = query_expression()
 
     @property
     def faculty_id(self) -> uuid.UUID:
         return self.department.faculty_id
+
+    @property
+    def department_name(self) -> str:
+        return self.department.name
 
 
 class CourseCode(Base):

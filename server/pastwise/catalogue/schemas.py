@@ -3,8 +3,11 @@ from datetime import datetime
 
 from pydantic import AliasPath, Field
 
-from pastwise.catalogue.models import MaterialType, ModerationStatus
-from pastwise.core.schemas import ApiModel
+from pastwise.catalogue.models import LEVELS, MaterialType, ModerationStatus, Semester
+from pastwise.core.pagination import Cursor, Page
+from pastwise.core.schemas import ApiModel, InputText
+
+MAX_QUERY_LENGTH = 200
 
 
 class CourseSummary(ApiModel):
@@ -61,3 +64,80 @@ class SolutionResponse(SubmissionResponse):
     thumbnail_key: str | None = Field(validation_alias=AliasPath("document", "thumbnail_key"))
     author_id: uuid.UUID | None
     author_name: str | None
+
+
+class UniversityResponse(ApiModel):
+    name: str
+    former_name: str
+    aliases: list[str]
+    partner_centre_name: str
+    support_email: str
+
+
+class DepartmentResponse(ApiModel):
+    id: uuid.UUID
+    name: str
+    faculty_id: uuid.UUID
+
+
+class FacultyResponse(ApiModel):
+    id: uuid.UUID
+    name: str
+    departments: list[DepartmentResponse]
+
+
+class FacultyPage(Page[FacultyResponse]):
+    levels: list[int]
+
+
+class CourseResponse(CourseSummary):
+    semester: Semester | None
+    department_name: str
+    material_count: int
+
+
+class CourseDetailResponse(CourseResponse):
+    materials: list[MaterialResponse]
+    solutions: list[SolutionResponse]
+
+
+class MaterialDetailResponse(MaterialResponse):
+    answer_key: AnswerKeyResponse | None
+    solutions: list[SolutionResponse]
+    course_material_count: int
+    course_session_count: int
+
+
+class Highlight(ApiModel):
+    """A half-open range of Unicode code points in a snippet."""
+
+    start: int
+    end: int
+
+
+class TextMatch(ApiModel):
+    page: int
+    snippet: str
+    highlights: list[Highlight]
+
+
+class MaterialSearchResult(MaterialResponse):
+    text_match: TextMatch | None = None
+
+
+class MaterialSearchPage(Page[MaterialSearchResult]):
+    matched_course: CourseResponse | None = None
+
+
+class CourseSearchParameters(ApiModel):
+    q: InputText = Field(default="", max_length=MAX_QUERY_LENGTH)
+    faculty: uuid.UUID | None = None
+    department: uuid.UUID | None = None
+    level: int | None = Field(default=None, ge=min(LEVELS), le=max(LEVELS))
+    cursor: Cursor = None
+
+
+class MaterialSearchParameters(CourseSearchParameters):
+    type: MaterialType | None = None
+    course: InputText = Field(default="", max_length=40, description="A code in any spelling.")
+    session_year: InputText = Field(default="", max_length=20)

@@ -1,0 +1,1 @@
+"""Course and material search. See docs/search.md."""
