@@ -4,6 +4,7 @@ import uuid
 from datetime import timedelta
 
 import jwt
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.accounts.models import SessionToken, User
@@ -13,6 +14,7 @@ from pastwise.core.settings import Settings
 
 JWT_ALGORITHM = "HS256"
 TOKEN_IDLE_LIFETIME = timedelta(days=90)
+LAST_USE_WRITE_INTERVAL = timedelta(minutes=10)
 
 
 async def issue_token(db_session: AsyncSession, settings: Settings, user: User) -> str:
@@ -34,3 +36,22 @@ async def authenticate_token(
     if not session_token or session_token.last_used_at + TOKEN_IDLE_LIFETIME <= get_current_time():
         raise UnauthorizedError("invalid_token", "bearer token is expired or revoked")
     return session_token
+
+
+def is_last_use_stale(session_token: SessionToken) -> bool:
+    return session_token.last_used_at + LAST_USE_WRITE_INTERVAL <= get_current_time()
+
+
+async def record_token_use(db_session: AsyncSession, session_token: SessionToken) -> None:
+    await db_session.execute(
+        update(SessionToken).filter_by(id=session_token.id).values(last_used_at=get_current_time())
+    )
+
+
+async def revoke_token(db_session: AsyncSession, session_token: SessionToken) -> None:
+    await db_session.execute(delete(SessionToken).filter_by(id=session_token.id))
+
+
+async def delete_expired_tokens(db_session: AsyncSession) -> None:
+    cutoff_time = get_current_time() - TOKEN_IDLE_LIFETIME
+    await db_session.execute(delete(SessionToken).where(SessionToken.last_used_at <= cutoff_time))
