@@ -1,0 +1,114 @@
+"""A fake of both stores, which accepts the tokens of the app's fake billing service.
+
+A token is `fake:<purchaseId>:<productId>:<userId>`, with an optional `:pending` suffix. Each
+purchase is one JSON file beside the storage directory, so the API and the worker share the state.
+"""
+
+import hashlib
+import re
+import uuid
+from datetime import datetime, timedelta
+from pathlib import Path
+
+from fastapi import APIRouter
+from pydantic import BaseModel
+
+from pastwise.billing.models import SUBSCRIPTION_PRODUCT_ID, EntitlementKind, Store
+from pastwise.billing.verifier import (
+    InvalidReceiptError,
+    PurchaseState,
+    StorePurchase,
+    StoreVerifier,
+    StoreVerifiers,
+)
+from pastwise.core.clock import get_current_time
+from pastwise.core.settings import StorageSettings
+
+TOKEN_PATTERN = re.compile(
+    r"(?P<receipt_id>fake:[^:]{1,100}:(?P<product_id>[^:]{1,100}):(?P<user_id>[^:]{1,100}))"
+    r"(?P<pending_suffix>:pending)?"
+)
+BILLING_PERIOD = timedelta(days=30)
+
+
+class FakePurchase(BaseModel):
+    receipt_id: str
+    product_id: str
+    user_id: str
+    state: PurchaseState
+    state_changed_at: datetime
+
+    def get_expiry_time(self) -> datetime:
+        """An active subscription renews every `BILLING_PERIOD`; any other has already ended."""
+        if self.state != PurchaseState.ACTIVE:
+            return self.state_changed_at
+        renewal_count = (get_current_time() - self.state_changed_at) // BILLING_PERIOD
+        return self.state_changed_at + (renewal_count + 1) * BILLING_PERIOD
+
+
+def parse_token(token: str) -> FakePurchase:
+    match = TOKEN_PATTERN.fullmatch(token)
+    if match is None:
+        raise InvalidReceiptError("token must be fake:<purchaseId>:<productId>:<userId>[:pending]")
+    return FakePurchase(
+        receipt_id=match["receipt_id"],
+        product_id=match["product_id"],
+        user_id=match["user_id"],
+        state=PurchaseState.PENDING if match["pending_suffix"] else PurchaseState.ACTIVE,
+        state_changed_at=get_current_time(),
+    )
+
+
+class FakePurchaseRepository:
+    def __init__(self, settings: StorageSettings) -> None:
+        storage_directory = settings.storage_directory.resolve()
+        self.directory = storage_directory.with_name(f"{storage_directory.name}-fake-store")
+
+    def get_path(self, purchase: FakePurchase) -> Path:
+        return self.directory / f"{hashlib.sha256(purchase.receipt_id.encode()).hexdigest()}.json"
+
+    def save_purchase(self, purchase: FakePurchase) -> None:
+        self.directory.mkdir(parents=True, exist_ok=True)
+        temporary_path = self.directory / f"{uuid.uuid4()}.tmp"
+        temporary_path.write_bytes(purchase.model_dump_json().encode())
+        temporary_path.replace(self.get_path(purchase))
+
+    def load_purchase(self, token: str) -> FakePurchase:
+        """Return the saved purchase. The token's suffix sets only the state of a new one."""
+        purchase = parse_token(token)
+        path = self.get_path(purchase)
+        if path.exists():
+            return FakePurchase.model_validate_json(path.read_bytes())
+        self.save_purchase(purchase)
+        return purchase
+
+    def set_state(self, token: str, state: PurchaseState) -> None:
+        self.save_purchase(parse_token(token).model_copy(update={"state": state}))
+
+
+class FakeStoreVerifier(StoreVerifier):
+    def __init__(self, store: Store, repository: FakePurchaseRepository) -> None:
+        self.store = store
+        self.repository = repository
+
+    async def verify_receipt(self, product_id: str, token: str) -> StorePurchase:
+        purchase = self.repository.load_purchase(token)
+        is_subscription = purchase.product_id == SUBSCRIPTION_PRODUCT_ID
+        return StorePurchase(
+            store=self.store,
+            store_receipt_id=purchase.receipt_id,
+            product_id=purchase.product_id,
+            kind=EntitlementKind.SUBSCRIPTION if is_subscription else EntitlementKind.SINGLE,
+            state=purchase.state,
+            account_id=purchase.user_id,
+            expires_at=purchase.get_expiry_time() if is_subscription else None,
+            is_auto_renewing=is_subscription and purchase.state == PurchaseState.ACTIVE,
+        )
+
+
+def create_fake_store_verifiers(settings: StorageSettings) -> StoreVerifiers:
+    repository = FakePurchaseRepository(settings)
+    return {store: FakeStoreVerifier(store, repository) for store in Store}
+
+
+router = APIRouter(prefix="/dev/purchases", tags=["dev"])

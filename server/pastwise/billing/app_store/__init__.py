@@ -1,0 +1,1 @@
+"""Verification with the App Store Server API."""

@@ -1,0 +1,1 @@
+"""Verification with the Google Play Developer API."""
