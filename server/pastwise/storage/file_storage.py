@@ -3,6 +3,7 @@
 import errno
 import fcntl
 import os
+import re
 import secrets
 import shutil
 import tempfile
@@ -32,6 +33,10 @@ class StorageFullError(ServiceUnavailableError):
 
 def generate_file_key(extension: str) -> str:
     return f"{secrets.token_hex(16)}.{extension}"
+
+
+def is_file_key(text: str) -> bool:
+    return re.fullmatch(r"[0-9a-f]{32}\.[a-z]+", text) is not None
 
 
 def sync_to_disk(path: Path) -> None:
