@@ -140,7 +140,7 @@ async def get_caller_quota(
         raise InvalidInputError(
             "installation_id_required", "X-Installation-Id header is required without a token"
         )
-    is_unlimited = user is not None and await has_active_subscription(db_session, user)
+    is_unlimited = await has_active_subscription(db_session, user)
     return DailyQuota(db_session, settings, user, installation_id, is_unlimited, get_current_date())
 
 
