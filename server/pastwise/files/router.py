@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 
 import aiofiles.os
-from fastapi import APIRouter, Header, Path, Response
+from fastapi import APIRouter, Header, Response
 from fastapi.responses import FileResponse
 
 from pastwise.accounts.dependencies import InstallationId, OptionalUser
@@ -20,12 +20,12 @@ router = APIRouter(tags=["files"])
 
 
 @router.get(
-    "/files/{fileKey}",
+    "/files/{file_key}",
     response_class=FileResponse,
     responses={200: {"content": FILE_CONTENT}, 206: {"content": FILE_CONTENT}, 304: {}},
 )
 async def get_file(
-    file_key: Annotated[str, Path(alias="fileKey")],
+    file_key: str,
     db_session: DbSession,
     file_storage: AppFileStorage,
     viewer: OptionalUser,

@@ -68,15 +68,15 @@ class ProcessingTask(Base):
     """An unfinished step of a document. The transaction that saves its result deletes the row."""
 
     __tablename__ = "processing_tasks"
-    __table_args__ = (Index(None, "step", "due_at"),)
+    __table_args__ = (Index(None, "page_number", "due_at"),)
 
     id: Mapped[UuidPrimaryKey]
     document_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("documents.id", ondelete="CASCADE"), index=True
     )
     step: Mapped[ProcessingStep] = mapped_column(create_enum_type(ProcessingStep, "step"))
-    # Only RECOGNIZE_TEXT has one task per page.
-    page_number: Mapped[int] = mapped_column(default=1)
+    # The page of a RECOGNIZE_TEXT task, and 0 for a step on the whole document.
+    page_number: Mapped[int] = mapped_column(default=0)
     attempt_count: Mapped[int] = mapped_column(default=0)
     due_at: Mapped[CreationTime]
     lease_expires_at: Mapped[datetime | None]

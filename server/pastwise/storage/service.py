@@ -116,6 +116,17 @@ async def claim_content_hashes(
         raise ConflictError("duplicate_file", "Already in the catalogue")
 
 
+async def add_content_hash(db_session: AsyncSession, document: Document, digest: str) -> None:
+    """Give a locked document another hash, released or blocked like its existing hashes."""
+    existing_hash = await db_session.scalar(select(ContentHash).filter_by(document_id=document.id))
+    if existing_hash is not None:
+        await db_session.execute(
+            insert(ContentHash)
+            .values(digest=digest, document_id=document.id, is_blocked=existing_hash.is_blocked)
+            .on_conflict_do_nothing()
+        )
+
+
 async def release_content_hashes(db_session: AsyncSession, document: Document) -> None:
     """Allow the content of a rejected document to be sent again, unless it is blocked."""
     await lock_document(db_session, document)

@@ -2,8 +2,9 @@
 
 import uuid
 from collections.abc import Mapping
+from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.accounts.models import User
@@ -51,7 +52,7 @@ async def fetch_uploads(
     uploads: list[Upload] = []
     has_more_rows = False
     for model in KINDS_BY_MODEL:
-        statement = select(model).where(model.author_id == author.id)
+        statement: Select[Any] = select(model).where(model.author_id == author.id)
         rows, next_cursor = await fetch_page_by_time(
             db_session, statement, model.created_at, model.id, cursor
         )
