@@ -1,0 +1,1 @@
+"""Sample data of the fictional Zuma Valley University. The text is in `content/`."""
