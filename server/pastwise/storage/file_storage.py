@@ -52,6 +52,9 @@ def translate_storage_errors() -> Iterator[None]:
     try:
         yield
     except OSError as error:
+        # Pillow reports undecodable data as an OSError without an errno.
+        if error.errno is None:
+            raise
         logger.error("storage_operation_failed", error=str(error))
         message = f"STORAGE_DIRECTORY is not usable: {error.strerror}"
         if error.errno in (errno.ENOSPC, errno.EDQUOT):

@@ -8,10 +8,9 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from pastwise.core.database import SessionFactory
-from pastwise.core.errors import ServiceUnavailableError
 from pastwise.storage.child_process import MAX_CHILD_COUNT
 from pastwise.storage.conversion.ocr import is_tesseract_installed
-from pastwise.storage.file_storage import FileStorage
+from pastwise.storage.file_storage import FileStorage, StorageFullError
 from pastwise.storage.models import ProcessingStep, ProcessingTask
 from pastwise.storage.processing_steps import STEP_FUNCTIONS, StepContext, TaskObsoleteError
 from pastwise.storage.task_queue import claim_task, has_unfinished_tasks, postpone_task, renew_lease
@@ -92,7 +91,7 @@ class DocumentProcessor:
             await self.record_failure(task, error)
 
     async def record_failure(self, task: ProcessingTask, error: Exception) -> None:
-        is_outage = isinstance(error, (ServiceUnavailableError, *DATABASE_OUTAGE_ERRORS))
+        is_outage = isinstance(error, (StorageFullError, *DATABASE_OUTAGE_ERRORS))
         # Without a database, the expiry of the lease makes the task available again.
         with suppress(*DATABASE_OUTAGE_ERRORS):
             async with self.session_factory.begin() as db_session:

@@ -4,14 +4,14 @@ from collections.abc import Sequence
 from pathlib import Path
 
 import structlog
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.core.errors import ApiError, ConflictError, InvalidInputError
 from pastwise.storage.child_process import run_in_child_process
 from pastwise.storage.conversion.preparation import PreparedDocument, prepare_files
-from pastwise.storage.file_storage import FileStorage, generate_file_key
+from pastwise.storage.file_storage import FileStorage, generate_file_key, translate_storage_errors
 from pastwise.storage.file_transactions import add_files, delete_files_after_commit
 from pastwise.storage.models import ContentHash, Document, ProcessingStep, ProcessingTask
 
@@ -26,8 +26,9 @@ async def prepare_document(source_paths: Sequence[Path], work_directory: Path) -
     """
     absolute_paths = [path.absolute() for path in source_paths]
     try:
-        return await run_in_child_process(prepare_files, absolute_paths, work_directory)
-    except (ApiError, OSError):
+        with translate_storage_errors():
+            return await run_in_child_process(prepare_files, absolute_paths, work_directory)
+    except ApiError:
         raise
     except Exception as error:
         logger.warning("document_preparation_failed", error=repr(error))
@@ -90,14 +91,15 @@ async def lock_document(db_session: AsyncSession, document: Document) -> Documen
     )
 
 
-async def check_content_is_not_blocked(
+async def find_content_hash(
     db_session: AsyncSession, prepared_document: PreparedDocument
-) -> None:
-    is_blocked = exists().where(
-        ContentHash.digest.in_(prepared_document.digests), ContentHash.is_blocked
+) -> ContentHash | None:
+    """Find a stored hash of the same content, preferring a blocked one."""
+    return await db_session.scalar(
+        select(ContentHash)
+        .where(ContentHash.digest.in_(prepared_document.digests))
+        .order_by(ContentHash.is_blocked.desc())
     )
-    if await db_session.scalar(select(is_blocked)):
-        raise ConflictError("file_taken_down", "the file was taken down by a moderator")
 
 
 async def claim_content_hashes(
@@ -111,9 +113,12 @@ async def claim_content_hashes(
     claimed_digests = await db_session.scalars(
         insert(ContentHash).values(rows).on_conflict_do_nothing().returning(ContentHash.digest)
     )
-    if set(claimed_digests) != prepared_document.digests:
-        await check_content_is_not_blocked(db_session, prepared_document)
-        raise ConflictError("duplicate_file", "Already in the catalogue")
+    if set(claimed_digests) == prepared_document.digests:
+        return
+    content_hash = await find_content_hash(db_session, prepared_document)
+    if content_hash is not None and content_hash.is_blocked:
+        raise ConflictError("file_taken_down", "the file was taken down by a moderator")
+    raise ConflictError("duplicate_file", "Already in the catalogue")
 
 
 async def add_content_hash(db_session: AsyncSession, document: Document, digest: str) -> None:

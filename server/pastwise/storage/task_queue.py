@@ -61,7 +61,7 @@ async def has_unfinished_tasks(db_session: AsyncSession, steps: Collection[Proce
 async def renew_lease(db_session: AsyncSession, task: ProcessingTask) -> None:
     await db_session.execute(
         update(ProcessingTask)
-        .where(is_current_attempt(task))
+        .where(is_current_attempt(task), ProcessingTask.lease_expires_at.is_not(None))
         .values(lease_expires_at=get_current_time() + LEASE_DURATION)
     )
 

@@ -5,13 +5,14 @@ from dataclasses import dataclass
 from datetime import timedelta
 from typing import Annotated, TypeVar
 
-from fastapi import Depends, Header, Request
+from fastapi import Depends, Request
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.accounts.models import User
 from pastwise.accounts.service import lock_user
 from pastwise.catalogue.models import AnswerKey, Submission
+from pastwise.community.schemas import IdempotencyKey
 from pastwise.core.database import DbSession
 from pastwise.core.rate_limits import RateLimit, enforce_rate_limit
 from pastwise.core.settings import AppSettings
@@ -32,9 +33,7 @@ class UploadReceiver:
     db_session: DbSession
     settings: AppSettings
     file_storage: AppFileStorage
-    idempotency_key: Annotated[
-        str | None, Header(alias="Idempotency-Key", pattern=r"^[ -~]{1,200}$")
-    ] = None
+    idempotency_key: IdempotencyKey = None
 
     async def receive_submission(
         self,

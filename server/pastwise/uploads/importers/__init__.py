@@ -1,0 +1,1 @@
+"""Imports of materials and answer keys from CSV files."""
