@@ -2,11 +2,16 @@
 
 import uuid
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.accounts.models import User
-from pastwise.community.models import RequestUpload
+from pastwise.catalogue.models import Material
+from pastwise.community.models import Reply, RequestUpload
+from pastwise.community.service import publish_reply
 from pastwise.community.visibility import lock_visible_request
+
+LINKING_REPLY_BODY = "I've uploaded this."
 
 
 async def link_upload_to_request(
@@ -15,3 +20,19 @@ async def link_upload_to_request(
     """Record that the pending material `material_id`, already flushed, answers `request_id`."""
     await lock_visible_request(db_session, request_id, uploader)
     db_session.add(RequestUpload(material_id=material_id, request_id=request_id))
+
+
+async def post_linking_reply(db_session: AsyncSession, material: Material) -> None:
+    """If the approved `material` answers a request, link it there in its uploader's name."""
+    request_id = await db_session.scalar(
+        delete(RequestUpload).filter_by(material_id=material.id).returning(RequestUpload.request_id)
+    )
+    if request_id is None or material.author_id is None:
+        return
+    reply = Reply(
+        request_id=request_id,
+        author_id=material.author_id,
+        body=LINKING_REPLY_BODY,
+        material_id=material.id,
+    )
+    await publish_reply(db_session, reply)

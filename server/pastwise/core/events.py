@@ -20,6 +20,8 @@ class EventType(StrEnum):
     THREAD_UNREAD = "thread_unread"
     # Private: a moderator approved, rejected or took down `submission_id`.
     SUBMISSION_DECIDED = "submission_decided"
+    # Acknowledges a subscription: events are delivered from now on.
+    SUBSCRIBED = "subscribed"
     # Events may have been lost, so the client must refetch.
     RESYNC = "resync"
 
@@ -33,23 +35,21 @@ class Event(ApiModel):
 
 
 class EventEnvelope(BaseModel):
+    """An event with its routing data, which clients never receive."""
+
     event: Event
-    recipient_id: uuid.UUID | None
+    recipient_id: uuid.UUID | None = None
+    # Followers who blocked this user do not receive the event.
+    sender_id: uuid.UUID | None = None
 
 
 async def publish_event(
     db_session: AsyncSession, event: Event, recipient_id: uuid.UUID | None = None
 ) -> None:
     """Send `event` to the user `recipient_id` or, if None, to followers of `event.request_id`."""
-    await publish_event_to_each(db_session, event, [recipient_id])
+    await publish_envelopes(db_session, [EventEnvelope(event=event, recipient_id=recipient_id)])
 
 
-async def publish_event_to_each(
-    db_session: AsyncSession, event: Event, recipient_ids: Iterable[uuid.UUID | None]
-) -> None:
-    payloads = [
-        EventEnvelope(event=event, recipient_id=recipient_id).model_dump_json()
-        for recipient_id in recipient_ids
-    ]
-    payload = func.unnest(cast(payloads, ARRAY(Text)))
-    await db_session.execute(select(func.pg_notify(EVENT_CHANNEL, payload)))
+async def publish_envelopes(db_session: AsyncSession, envelopes: Iterable[EventEnvelope]) -> None:
+    payloads = cast([envelope.model_dump_json() for envelope in envelopes], ARRAY(Text))
+    await db_session.execute(select(func.pg_notify(EVENT_CHANNEL, func.unnest(payloads))))

@@ -16,7 +16,7 @@ class ReviewState(StrEnum):
 
 
 class ReportTargetType(StrEnum):
-    """Each value is also the name of a relationship of `Report`."""
+    """Each value, followed by `_id`, names a column of `Report`."""
 
     MATERIAL = "material"
     SOLUTION = "solution"
@@ -71,12 +71,12 @@ class Report(Ticket):
     reply_id: Mapped[uuid.UUID | None] = create_target_column("replies")
     user_id: Mapped[uuid.UUID | None] = create_target_column("users")
 
-    reporter: Mapped[User] = relationship(lazy="raise", foreign_keys="Report.reporter_id")
-    material: Mapped[Material | None] = relationship(lazy="raise")
-    solution: Mapped[Solution | None] = relationship(lazy="raise")
-    request: Mapped[MaterialRequest | None] = relationship(lazy="raise")
-    reply: Mapped[Reply | None] = relationship(lazy="raise")
-    user: Mapped[User | None] = relationship(lazy="raise", foreign_keys="Report.user_id")
+    reporter: Mapped[User] = relationship(lazy="selectin", foreign_keys="Report.reporter_id")
+    material: Mapped[Material | None] = relationship(lazy="selectin")
+    solution: Mapped[Solution | None] = relationship(lazy="selectin")
+    request: Mapped[MaterialRequest | None] = relationship(lazy="selectin")
+    reply: Mapped[Reply | None] = relationship(lazy="selectin")
+    user: Mapped[User | None] = relationship(lazy="selectin", foreign_keys="Report.user_id")
 
     @property
     def target_type(self) -> ReportTargetType:
