@@ -8,12 +8,23 @@ import hashlib
 import re
 import uuid
 from datetime import datetime, timedelta
+from http import HTTPStatus
 from pathlib import Path
+from typing import Literal
 
 from fastapi import APIRouter
 from pydantic import BaseModel
+from sqlalchemy import select
 
-from pastwise.billing.models import SUBSCRIPTION_PRODUCT_ID, EntitlementKind, Store
+from pastwise.billing.models import (
+    SUBSCRIPTION_PRODUCT_ID,
+    Entitlement,
+    EntitlementKind,
+    PendingPurchase,
+    Store,
+)
+from pastwise.billing.store_http import parse_account_id
+from pastwise.billing.verification import refresh_purchase
 from pastwise.billing.verifier import (
     InvalidReceiptError,
     PurchaseState,
@@ -22,13 +33,20 @@ from pastwise.billing.verifier import (
     StoreVerifiers,
 )
 from pastwise.core.clock import get_current_time
-from pastwise.core.settings import StorageSettings
+from pastwise.core.database import AppSessionFactory
+from pastwise.core.schemas import ApiModel, InputText
+from pastwise.core.settings import AppSettings, StorageSettings
 
 TOKEN_PATTERN = re.compile(
     r"(?P<receipt_id>fake:[^:]{1,100}:(?P<product_id>[^:]{1,100}):(?P<user_id>[^:]{1,100}))"
     r"(?P<pending_suffix>:pending)?"
 )
 BILLING_PERIOD = timedelta(days=30)
+STATES_BY_ACTION = {
+    "expire": PurchaseState.EXPIRED,
+    "refund": PurchaseState.REFUNDED,
+    "complete": PurchaseState.ACTIVE,
+}
 
 
 class FakePurchase(BaseModel):
@@ -82,9 +100,6 @@ class FakePurchaseRepository:
         self.save_purchase(purchase)
         return purchase
 
-    def set_state(self, token: str, state: PurchaseState) -> None:
-        self.save_purchase(parse_token(token).model_copy(update={"state": state}))
-
 
 class FakeStoreVerifier(StoreVerifier):
     def __init__(self, store: Store, repository: FakePurchaseRepository) -> None:
@@ -100,7 +115,7 @@ class FakeStoreVerifier(StoreVerifier):
             product_id=purchase.product_id,
             kind=EntitlementKind.SUBSCRIPTION if is_subscription else EntitlementKind.SINGLE,
             state=purchase.state,
-            account_id=purchase.user_id,
+            account_id=parse_account_id(purchase.user_id),
             expires_at=purchase.get_expiry_time() if is_subscription else None,
             is_auto_renewing=is_subscription and purchase.state == PurchaseState.ACTIVE,
         )
@@ -112,3 +127,27 @@ def create_fake_store_verifiers(settings: StorageSettings) -> StoreVerifiers:
 
 
 router = APIRouter(prefix="/dev/purchases", tags=["dev"])
+
+
+class ChangePurchaseRequest(ApiModel):
+    token: InputText
+
+
+@router.post("/{action}", status_code=HTTPStatus.NO_CONTENT)
+async def change_purchase(
+    session_factory: AppSessionFactory,
+    settings: AppSettings,
+    action: Literal["expire", "refund", "complete"],
+    body: ChangePurchaseRequest,
+) -> None:
+    """Change the purchase in the fake store, then poll it at once instead of in the worker."""
+    purchase = parse_token(body.token)
+    purchase.state = STATES_BY_ACTION[action]
+    FakePurchaseRepository(settings).save_purchase(purchase)
+    async with session_factory() as db_session:
+        columns = {"store_receipt_id": purchase.receipt_id}
+        entitlements = await db_session.scalars(select(Entitlement).filter_by(**columns))
+        pending_purchases = await db_session.scalars(select(PendingPurchase).filter_by(**columns))
+        records = [*entitlements, *pending_purchases]
+    for record in records:
+        await refresh_purchase(session_factory, create_fake_store_verifiers(settings), record)

@@ -41,6 +41,8 @@ class PurchaseRecord(Base):
     store: Mapped[Store] = mapped_column(create_enum_type(Store, "store"))
     # Google's purchase token or Apple's originalTransactionId: constant across renewals.
     store_receipt_id: Mapped[str]
+    # Google's latestSuccessfulOrderId or Apple's transactionId.
+    latest_order_id: Mapped[str | None]
     is_test: Mapped[bool] = mapped_column(default=False)
     product_id: Mapped[str]
     # Null once the store has nothing more to report.

@@ -1,20 +1,29 @@
 """HTTP calls to a store. Logs and errors omit URLs and bodies, which hold purchase tokens."""
 
-from typing import Any, TypeVar
+import uuid
+from typing import Annotated, TypeVar
 
 import httpx
 import structlog
-from pydantic import BaseModel, ConfigDict, ValidationError
+from pydantic import BaseModel, BeforeValidator, ConfigDict, ValidationError
 from pydantic.alias_generators import to_camel
 
 from pastwise.billing.verifier import StoreUnavailableError
 
-# A verification makes up to three calls, and the app's request times out after 20 seconds.
-STORE_TIMEOUT_SECONDS = 6
-
 logger = structlog.get_logger()
 
 Body = TypeVar("Body", bound=BaseModel)
+
+
+def parse_account_id(value: object) -> uuid.UUID | None:
+    """A value that is not a UUID names no user, so the purchase is unbound."""
+    try:
+        return uuid.UUID(str(value))
+    except ValueError:
+        return None
+
+
+AccountId = Annotated[uuid.UUID | None, BeforeValidator(parse_account_id)]
 
 
 class StoreModel(BaseModel):
@@ -39,13 +48,11 @@ def describe_response(response: httpx.Response) -> str:
     return f"{response.url.host} answered HTTP {response.status_code}"
 
 
-async def send_request(
-    http_client: httpx.AsyncClient, method: str, url: str, **options: Any
-) -> httpx.Response:
+async def send_request(http_client: httpx.AsyncClient, request: httpx.Request) -> httpx.Response:
     try:
-        return await http_client.request(method, url, timeout=STORE_TIMEOUT_SECONDS, **options)
+        return await http_client.send(request)
     except httpx.RequestError as error:
-        message = f"request to {httpx.URL(url).host} failed with {type(error).__name__}"
+        message = f"request to {request.url.host} failed with {type(error).__name__}"
         raise report_outage(message) from None
 
 

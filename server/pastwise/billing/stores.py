@@ -14,6 +14,9 @@ from pastwise.billing.settings import AppStoreSettings, GooglePlaySettings, Stor
 from pastwise.billing.verifier import StoreVerifier, StoreVerifiers
 from pastwise.core.settings import EnvironmentSettings, load_settings
 
+# A verification usually makes up to three calls, and the app's request times out after 20 seconds.
+STORE_TIMEOUT_SECONDS = 6
+
 
 def has_any_variable(settings_class: type[EnvironmentSettings]) -> bool:
     fields = settings_class.model_fields.values()
@@ -24,7 +27,7 @@ def create_store_verifiers() -> StoreVerifiers:
     """Return a verifier for each configured store. Exit if a store's settings are incomplete."""
     tester_settings = load_settings(StoreTesterSettings)
     tester_emails = frozenset(email.lower() for email in tester_settings.store_tester_emails)
-    http_client = httpx.AsyncClient()
+    http_client = httpx.AsyncClient(timeout=STORE_TIMEOUT_SECONDS)
     store_verifiers: dict[Store, StoreVerifier] = {}
     if has_any_variable(GooglePlaySettings):
         google_play_client = GooglePlayClient(http_client, load_settings(GooglePlaySettings))

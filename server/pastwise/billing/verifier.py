@@ -1,5 +1,6 @@
 """The interface between the entitlement rules and a store."""
 
+import uuid
 from abc import ABC, abstractmethod
 from collections.abc import Mapping
 from dataclasses import dataclass
@@ -28,7 +29,7 @@ class StorePurchase:
     kind: EntitlementKind
     state: PurchaseState
     # The user id that the app passed to the store.
-    account_id: str | None
+    account_id: uuid.UUID | None
     expires_at: datetime | None = None
     is_auto_renewing: bool = False
     is_test: bool = False

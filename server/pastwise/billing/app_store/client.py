@@ -57,7 +57,8 @@ class AppStoreClient:
             raise StoreUnavailableError(f"the App Store's {environment} rate limit is exceeded")
         headers = {"Authorization": f"Bearer {self.sign_api_token()}"}
         url = f"{BASE_URLS[environment]}/{path}"
-        response = await send_request(self.http_client, "GET", url, headers=headers)
+        request = self.http_client.build_request("GET", url, headers=headers)
+        response = await send_request(self.http_client, request)
         retry_after = response.headers.get("Retry-After", "")
         if response.status_code == HTTPStatus.TOO_MANY_REQUESTS and retry_after.isdecimal():
             self.retry_after_ms[environment] = int(retry_after)

@@ -5,7 +5,7 @@ from enum import IntEnum, StrEnum
 
 from pydantic import ConfigDict
 
-from pastwise.billing.store_http import StoreModel
+from pastwise.billing.store_http import AccountId, StoreModel
 
 
 class Environment(StrEnum):
@@ -34,8 +34,9 @@ class SignedPayload(StoreModel):
 class Transaction(SignedPayload):
     bundle_id: str
     product_id: str
+    transaction_id: str
     type: str
-    app_account_token: str | None = None
+    app_account_token: AccountId = None
     expires_date: datetime | None = None
     revocation_date: datetime | None = None
 

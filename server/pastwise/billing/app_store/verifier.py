@@ -53,6 +53,7 @@ def convert_transaction(transaction: Transaction) -> StorePurchase:
         state=PurchaseState.REFUNDED if transaction.revocation_date else PurchaseState.ACTIVE,
         account_id=transaction.app_account_token,
         is_test=transaction.environment == Environment.SANDBOX,
+        latest_order_id=transaction.transaction_id,
     )
 
 
@@ -78,21 +79,23 @@ class AppStoreVerifier(StoreVerifier):
     async def verify_receipt(self, product_id: str, token: str) -> StorePurchase:
         """`token` is a signed transaction, which selects both the lookup and the host."""
         transaction = self.verify_payload(token, Transaction)
-        original_id = transaction.original_transaction_id
+        environment = transaction.environment
         if get_entitlement_kind(transaction) == EntitlementKind.SUBSCRIPTION:
-            return await self.fetch_subscription(transaction.environment, original_id)
-        return await self.fetch_non_consumable(transaction.environment, original_id)
+            return await self.fetch_subscription(environment, transaction.original_transaction_id)
+        return await self.fetch_non_consumable(environment, transaction.transaction_id)
 
     async def fetch_purchase(self, record: PurchaseRecord) -> StorePurchase:
         environment = Environment.SANDBOX if record.is_test else Environment.PRODUCTION
         if record.product_id == SUBSCRIPTION_PRODUCT_ID:
             return await self.fetch_subscription(environment, record.store_receipt_id)
-        return await self.fetch_non_consumable(environment, record.store_receipt_id)
+        transaction_id = record.latest_order_id or record.store_receipt_id
+        return await self.fetch_non_consumable(environment, transaction_id)
 
     async def fetch_non_consumable(
-        self, environment: Environment, original_id: str
+        self, environment: Environment, transaction_id: str
     ) -> StorePurchase:
-        response = await self.client.fetch_resource(environment, f"transactions/{original_id}")
+        """A repurchase may keep the refunded original's id, so `transaction_id` is its own id."""
+        response = await self.client.fetch_resource(environment, f"transactions/{transaction_id}")
         jws = parse_body(response, TransactionBody).signed_transaction_info
         return convert_transaction(self.verify_payload(jws, Transaction, environment))
 

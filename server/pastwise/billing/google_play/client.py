@@ -2,7 +2,6 @@
 
 from datetime import timedelta
 from http import HTTPStatus
-from typing import Any
 
 import httpx
 import jwt
@@ -63,28 +62,36 @@ class GooglePlayClient:
         self.access_token: str | None = None
         self.token_refresh_time = get_current_time()
 
-    async def call_api(self, method: str, path: str, **options: Any) -> httpx.Response:
+    async def fetch_resource(
+        self, path: str, parameters: dict[str, str] | None = None
+    ) -> httpx.Response:
+        url = f"{self.base_url}/{path}"
+        return await self.call_api(self.http_client.build_request("GET", url, params=parameters))
+
+    async def post_action(self, path: str) -> None:
+        url = f"{self.base_url}/{path}"
+        await self.call_api(self.http_client.build_request("POST", url, json={}))
+
+    async def call_api(self, request: httpx.Request) -> httpx.Response:
         """Return a 2xx response. An access token that Google refuses is refreshed once."""
         if self.access_token is None or get_current_time() >= self.token_refresh_time:
             await self.refresh_access_token()
-        response = await self.send_authorized_request(method, path, **options)
+        response = await self.send_authorized_request(request)
         if is_authorization_failure(response):
             await self.refresh_access_token()
-            response = await self.send_authorized_request(method, path, **options)
+            response = await self.send_authorized_request(request)
         if not response.is_success:
             raise convert_error_response(response)
         return response
 
-    async def send_authorized_request(
-        self, method: str, path: str, **options: Any
-    ) -> httpx.Response:
-        headers = {"Authorization": f"Bearer {self.access_token}"}
-        url = f"{self.base_url}/{path}"
-        return await send_request(self.http_client, method, url, headers=headers, **options)
+    async def send_authorized_request(self, request: httpx.Request) -> httpx.Response:
+        request.headers["Authorization"] = f"Bearer {self.access_token}"
+        return await send_request(self.http_client, request)
 
     async def refresh_access_token(self) -> None:
         form = {"grant_type": OAUTH_GRANT_TYPE, "assertion": self.sign_assertion()}
-        response = await send_request(self.http_client, "POST", TOKEN_URL, data=form)
+        request = self.http_client.build_request("POST", TOKEN_URL, data=form)
+        response = await send_request(self.http_client, request)
         is_retryable = response.is_server_error or response.status_code in (
             HTTPStatus.REQUEST_TIMEOUT,
             HTTPStatus.TOO_MANY_REQUESTS,

@@ -2,14 +2,14 @@
 
 from pydantic import AliasPath, AwareDatetime, Field
 
-from pastwise.billing.store_http import StoreModel
+from pastwise.billing.store_http import AccountId, StoreModel
 
 
 class ProductPurchase(StoreModel):
     purchase_state: str = Field(validation_alias=AliasPath("purchaseStateContext", "purchaseState"))
     product_id: str = Field(validation_alias=AliasPath("productLineItem", 0, "productId"))
     acknowledgement_state: str | None = None
-    obfuscated_external_account_id: str | None = None
+    obfuscated_external_account_id: AccountId = None
     test_purchase_context: dict[str, object] | None = None
 
 
@@ -28,7 +28,7 @@ class SubscriptionPurchase(StoreModel):
     line_item: SubscriptionLineItem = Field(validation_alias=AliasPath("lineItems", 0))
     acknowledgement_state: str | None = None
     linked_purchase_token: str | None = None
-    obfuscated_external_account_id: str | None = Field(
+    obfuscated_external_account_id: AccountId = Field(
         None,
         validation_alias=AliasPath("externalAccountIdentifiers", "obfuscatedExternalAccountId"),
     )

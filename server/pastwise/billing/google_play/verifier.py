@@ -69,7 +69,7 @@ class GooglePlayVerifier(StoreVerifier):
         return await self.fetch_one_time_purchase(token)
 
     async def fetch_one_time_purchase(self, token: str) -> StorePurchase:
-        response = await self.client.call_api("GET", build_token_path("productsv2", token))
+        response = await self.client.fetch_resource(build_token_path("productsv2", token))
         body = parse_body(response, ProductPurchase)
         return StorePurchase(
             store=Store.GOOGLE_PLAY,
@@ -83,7 +83,7 @@ class GooglePlayVerifier(StoreVerifier):
         )
 
     async def fetch_subscription(self, token: str) -> StorePurchase:
-        response = await self.client.call_api("GET", build_token_path("subscriptionsv2", token))
+        response = await self.client.fetch_resource(build_token_path("subscriptionsv2", token))
         body = parse_body(response, SubscriptionPurchase)
         return StorePurchase(
             store=Store.GOOGLE_PLAY,
@@ -103,14 +103,14 @@ class GooglePlayVerifier(StoreVerifier):
     async def acknowledge_purchase(self, purchase: StorePurchase) -> None:
         collection = "products" if purchase.kind == EntitlementKind.SINGLE else "subscriptions"
         path = build_token_path(f"{collection}/{purchase.product_id}", purchase.store_receipt_id)
-        await self.client.call_api("POST", f"{path}:acknowledge", json={})
+        await self.client.post_action(f"{path}:acknowledge")
 
     async def list_voided_purchases(self) -> list[VoidedPurchase]:
         """List the default window of 30 days, so that consecutive calls overlap."""
         voided_purchases: list[VoidedPurchase] = []
         parameters = {"type": VOIDED_TYPE_ALL_PRODUCTS}
         while True:
-            response = await self.client.call_api("GET", "voidedpurchases", params=parameters)
+            response = await self.client.fetch_resource("voidedpurchases", parameters)
             page = parse_body(response, VoidedPurchasePage)
             voided_purchases += [
                 VoidedPurchase(item.purchase_token, item.order_id) for item in page.voided_purchases
