@@ -12,6 +12,7 @@ from pydantic_core import to_json
 from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from pastwise.core.errors import InvalidInputError
 from pastwise.core.schemas import ApiModel
@@ -20,6 +21,7 @@ PAGE_SIZE = 20
 
 Item = TypeVar("Item")
 Position = TypeVar("Position")
+SortColumn = InstrumentedAttribute[Any] | KeyedColumnElement[Any]
 
 Cursor = Annotated[str | None, Query(max_length=300, description="A page's `nextCursor`.")]
 
@@ -49,8 +51,8 @@ def decode_cursor(cursor: str, position_adapter: TypeAdapter[Position]) -> Posit
 async def fetch_page_by_time(
     db_session: AsyncSession,
     statement: Select[Item],
-    time_column: InstrumentedAttribute[Any],
-    id_column: InstrumentedAttribute[uuid.UUID],
+    time_column: SortColumn,
+    id_column: SortColumn,
     cursor: str | None,
     *,
     is_newest_first: bool = True,
