@@ -23,11 +23,11 @@ from sqlalchemy.orm import (
     relationship,
 )
 
-from pastwise.accounts.models import User
+from pastwise.accounts.models import DELETED_AUTHOR_NAME, User
+from pastwise.catalogue.course_codes import get_lookup_key
 from pastwise.core.models import Base, CreationTime, UuidPrimaryKey, create_enum_type
 from pastwise.storage.models import Document
 
-DELETED_AUTHOR_NAME = "Former student"
 ANSWER_KEY_PRODUCT_PREFIX = "key_"
 LEVELS = (100, 200, 300, 400, 500, 600, 700)
 
@@ -75,17 +75,26 @@ class Course(Base):
     __tablename__ = "courses"
     __table_args__ = (
         CheckConstraint("level BETWEEN 100 AND 700 AND mod(level, 100) = 0", name="level"),
-        Index(None, "title_vector", postgresql_using="gin"),
+        Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
     )
 
     id: Mapped[UuidPrimaryKey]
     department_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("departments.id"), index=True)
     code: Mapped[str] = mapped_column(unique=True)
+    # The lookup key without the campus prefix: CSC103 for LAG-CSC 103. Empty for other codes.
+    unprefixed_key: Mapped[str] = mapped_column(
+        Text(collation="C"),
+        Computed("replace(split_part(code, '-', 2), ' ', '')", persisted=True),
+        deferred=True,
+        index=True,
+    )
     former_codes: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     title: Mapped[str]
-    title_vector: Mapped[str] = mapped_column(
-        TSVECTOR, Computed("build_title_vector(title)", persisted=True), deferred=True
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR,
+        Computed("build_title_vector(code || ' ' || title)", persisted=True),
+        deferred=True,
     )
     level: Mapped[int]
     semester: Mapped[Semester | None] = mapped_column(create_enum_type(Semester, "semester"))
@@ -103,6 +112,10 @@ class Course(Base):
     @property
     def department_name(self) -> str:
         return self.department.name
+
+    @property
+    def lookup_keys(self) -> set[str]:
+        return {get_lookup_key(code) for code in [self.code, *self.former_codes]}
 
 
 class CourseCode(Base):
@@ -153,7 +166,9 @@ class Submission(Base):
     def author_name(self) -> str | None:
         if self.is_imported:
             return None
-        return self.author.display_name if self.author else DELETED_AUTHOR_NAME
+        if self.author is None or self.author.is_suspended:
+            return DELETED_AUTHOR_NAME
+        return self.author.display_name
 
 
 def create_submission_constraints(table_name: str) -> tuple[CheckConstraint, Index]:

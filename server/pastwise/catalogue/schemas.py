@@ -3,7 +3,8 @@ from datetime import datetime
 
 from pydantic import AliasPath, Field
 
-from pastwise.catalogue.models import LEVELS, MaterialType, ModerationStatus, Semester
+from pastwise.accounts.schemas import Level
+from pastwise.catalogue.models import MaterialType, ModerationStatus, Semester
 from pastwise.core.pagination import Cursor, Page
 from pastwise.core.schemas import ApiModel, InputText
 
@@ -133,7 +134,7 @@ class CourseSearchParameters(ApiModel):
     q: InputText = Field(default="", max_length=MAX_QUERY_LENGTH)
     faculty: uuid.UUID | None = None
     department: uuid.UUID | None = None
-    level: int | None = Field(default=None, ge=min(LEVELS), le=max(LEVELS))
+    level: Level | None = None
     cursor: Cursor = None
 
 

@@ -67,8 +67,7 @@ def validate_level(level: int) -> int:
 
 
 def build_course_codes(course: Course) -> list[CourseCode]:
-    lookup_keys = {get_lookup_key(code) for code in [course.code, *course.former_codes]}
-    return [CourseCode(lookup_key=lookup_key, course_id=course.id) for lookup_key in lookup_keys]
+    return [CourseCode(lookup_key=key, course_id=course.id) for key in course.lookup_keys]
 
 
 async def create_course(
