@@ -133,8 +133,9 @@ async def fetch_trending_page(
         .limit(limit + 1)
     )
     rows = result.all()
-    page = Page(items=[MaterialResponse.model_validate(material) for material, _ in rows[:limit]])
-    if len(rows) > limit:
-        last_material, reader_count = rows[limit - 1]
-        page.next_cursor = encode_cursor(reader_count, last_material.created_at, last_material.id)
-    return page
+    items = [MaterialResponse.model_validate(material) for material, _ in rows[:limit]]
+    if len(rows) <= limit:
+        return Page(items=items)
+    last_material, reader_count = rows[limit - 1]
+    next_cursor = encode_cursor(reader_count, last_material.created_at, last_material.id)
+    return Page(items=items, next_cursor=next_cursor)

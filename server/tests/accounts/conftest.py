@@ -1,0 +1,1 @@
+from tests.clock import frozen_clock as frozen_clock
