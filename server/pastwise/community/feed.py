@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import ColumnElement, Select, exists, false, func, select
+from sqlalchemy import ColumnElement, Select, any_, exists, false, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload, with_expression
 
@@ -28,7 +28,9 @@ MAX_OPEN_REQUESTS = 5
 def has_unread_posts(viewer: User | None) -> ColumnElement[bool]:
     if viewer is None:
         return false()
-    return exists().where(UnreadThread.request_id == MaterialRequest.id, is_unread_by(viewer))
+    unread_ids = select(UnreadThread.request_id).where(is_unread_by(viewer))
+    # An array makes the filter a primary key lookup, where EXISTS may scan the whole feed.
+    return MaterialRequest.id == any_(func.array(unread_ids.scalar_subquery()))
 
 
 def select_requests(viewer: User | None) -> Select[MaterialRequest]:
