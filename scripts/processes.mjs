@@ -16,7 +16,11 @@ export function runCommand(command, commandArguments, options) {
     maxBuffer: Infinity,
     ...options,
   });
-  if (result.error) exitWithError(`Cannot run ${command}: ${result.error.message}`);
-  if (result.status !== 0) process.exit(result.status ?? 1);
+  if (result.error) {
+    exitWithError(`Cannot run ${command}: ${result.error.message}`);
+  }
+  if (result.status !== 0) {
+    process.exit(result.status ?? 1);
+  }
   return result.stdout;
 }

@@ -20,7 +20,9 @@ function checkServerPackages() {
   const { status } = spawnSync(PYTHON_PATH, ['-I', '-c', 'import pastwise, reportlab, uvicorn'], {
     cwd: SERVER_DIRECTORY,
   });
-  if (status !== 0) exitWithError(`The server's packages are missing. Run: ${INSTALL_COMMAND}`);
+  if (status !== 0) {
+    exitWithError(`The server's packages are missing. Run: ${INSTALL_COMMAND}`);
+  }
 }
 
 function getLanAddress() {
@@ -28,7 +30,9 @@ function getLanAddress() {
     .flat()
     .find(({ family, internal }) => family === 'IPv4' && !internal);
   const address = process.env.LAN_ADDRESS || lanInterface?.address;
-  if (!address) exitWithError("No LAN address found. Join the phone's network or set LAN_ADDRESS.");
+  if (!address) {
+    exitWithError("No LAN address found. Join the phone's network or set LAN_ADDRESS.");
+  }
   return address;
 }
 

@@ -3,6 +3,7 @@
 from starlette.middleware.cors import CORSMiddleware
 from structlog.dev import ConsoleRenderer, plain_traceback
 
+from dev.accounts import router as accounts_router
 from dev.fake_store import create_fake_store_verifiers
 from dev.fake_store import router as fake_store_router
 from dev.mailer import ConsoleMailer
@@ -18,6 +19,7 @@ PREFLIGHT_MAX_AGE_SECONDS = 24 * 60 * 60
 configure_logging(ConsoleRenderer(exception_formatter=plain_traceback))
 settings = load_dev_settings()
 app = create_app(settings, ConsoleMailer(), create_fake_store_verifiers(settings))
+app.include_router(accounts_router)
 app.include_router(mailer_router)
 app.include_router(fake_store_router)
 app.add_middleware(

@@ -28,7 +28,6 @@ async def get_material(db_session: AsyncSession, reference: MaterialReference) -
 async def create_request(
     db_session: AsyncSession, seed: RequestSeed, users: dict[str, User]
 ) -> MaterialRequest:
-    """Create a request whose replies are spread evenly between its creation and now."""
     request = MaterialRequest(
         author=users[seed.author],
         course=await get_course_by_code(db_session, seed.course_code),
@@ -40,6 +39,13 @@ async def create_request(
     )
     db_session.add(request)
     await db_session.flush()
+    return request
+
+
+async def create_replies(
+    db_session: AsyncSession, request: MaterialRequest, seed: RequestSeed, users: dict[str, User]
+) -> None:
+    """Spread the replies evenly between the creation of `request` and now."""
     reply_interval = seed.age / (len(seed.replies) + 1)
     for reply_number, reply_seed in enumerate(seed.replies, start=1):
         material = await get_material(db_session, seed) if reply_seed.links_material else None
@@ -52,7 +58,6 @@ async def create_request(
                 created_at=request.created_at + reply_number * reply_interval,
             )
         )
-    return request
 
 
 async def create_report(db_session: AsyncSession, seed: ReportSeed, reporter: User) -> None:

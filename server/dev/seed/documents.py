@@ -1,35 +1,43 @@
-"""Stores generated PDFs as fully processed documents, so that no worker is needed."""
+"""Stores submissions with fully processed documents, so that no worker is needed."""
+
+import asyncio
+from collections.abc import Mapping
 
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pastwise.storage.conversion.preparation import prepare_files
-from pastwise.storage.conversion.rendering import open_pdf
+from dev.seed.typesetting import DocumentText, prepare_pdf
+from pastwise.catalogue.models import AnswerKey, Submission
+from pastwise.storage.child_process import run_in_child_process
 from pastwise.storage.file_storage import FileStorage
-from pastwise.storage.models import Document, DocumentPage, ProcessingTask
+from pastwise.storage.models import DocumentPage, ProcessingTask
 from pastwise.storage.service import store_document
 
 
-async def store_pdf(
-    db_session: AsyncSession, file_storage: FileStorage, content: bytes, *, is_confidential: bool
-) -> Document:
+async def store_submissions(
+    db_session: AsyncSession, file_storage: FileStorage, texts: Mapping[Submission, DocumentText]
+) -> None:
+    """Insert the keys of `texts` in order, while child processes prepare the following PDFs."""
+    pages: list[DocumentPage] = []
     with file_storage.open_work_directory() as work_directory:
-        source_path = work_directory / "source.pdf"
-        source_path.write_bytes(content)
-        prepared_document = prepare_files([source_path], work_directory)
-        with open_pdf(source_path) as pdf:
-            page_texts = (
-                []
-                if is_confidential
-                else [" ".join(page.get_textpage().get_text_range().split()) for page in pdf]
-            )
-        document = await store_document(
-            db_session, file_storage, prepared_document, is_confidential=is_confidential
-        )
-    db_session.add_all(
-        DocumentPage(document_id=document.id, page_number=page_number, text=text)
-        for page_number, text in enumerate(page_texts, start=1)
-    )
-    # The PDF has no image to compress, and is smaller than its preview would be.
-    await db_session.execute(delete(ProcessingTask).filter_by(document_id=document.id))
-    return document
+        async with asyncio.TaskGroup() as task_group:
+            tasks = [
+                task_group.create_task(run_in_child_process(prepare_pdf, text, work_directory))
+                for text in texts.values()
+            ]
+            for submission, task in zip(texts, tasks, strict=True):
+                prepared_document, page_texts = await task
+                is_confidential = isinstance(submission, AnswerKey)
+                document = await store_document(
+                    db_session, file_storage, prepared_document, is_confidential=is_confidential
+                )
+                submission.document_id = document.id
+                db_session.add(submission)
+                if not is_confidential:
+                    pages.extend(
+                        DocumentPage(document_id=document.id, page_number=number, text=text)
+                        for number, text in enumerate(page_texts, start=1)
+                    )
+    db_session.add_all(pages)
+    # These PDFs have no image to compress, and are smaller than their previews would be.
+    await db_session.execute(delete(ProcessingTask))

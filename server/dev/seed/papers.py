@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from random import Random
 
 from dev.seed.schemas import CourseSeed, MaterialReference, MaterialSeed, Question
-from dev.seed.typesetting import Sections, render_pdf
+from dev.seed.typesetting import DocumentText, Sections
 from pastwise.catalogue.models import MaterialType
 
 OPTION_LETTERS = "ABCD"
@@ -97,19 +97,19 @@ class Paper:
             case MaterialType.OFFICIAL_DOC:
                 return self.build_prose_sections()
 
-    def render_material(self, university_name: str) -> bytes:
+    def compose_material(self, university_name: str) -> DocumentText:
         title_lines = [
             university_name.upper(),
             f"Department of {self.course.department}",
             f"{self.get_type_label()}, {self.material.session_year}",
             f"{self.course.code}: {self.material.title or self.course.title}",
         ]
-        return render_pdf(title_lines, self.build_sections())
+        return DocumentText(title_lines, self.build_sections())
 
-    def render_answer_key(self) -> bytes:
+    def compose_answer_key(self) -> DocumentText:
         theory_answers = (question.answer for question in self.theory_questions)
         objective_answers = (question.answer for question in self.objective_questions)
-        return render_pdf(
+        return DocumentText(
             ["MARKING SCHEME", f"{self.course.code}, {self.material.session_year}"],
             {
                 THEORY_HEADING: number_paragraphs(theory_answers, THEORY_MARKS),
@@ -117,10 +117,10 @@ class Paper:
             },
         )
 
-    def render_solution(self, omitted_question_count: int) -> bytes:
+    def compose_solution(self, omitted_question_count: int) -> DocumentText:
         """Omit the last questions, so that two solutions of one paper are not duplicates."""
         questions = self.theory_questions[: len(self.theory_questions) - omitted_question_count]
-        return render_pdf(
+        return DocumentText(
             ["My worked solutions", f"{self.course.code}, {self.material.session_year}"],
             {
                 f"Question {number}": [f"<i>{question.prompt}</i>", question.answer]

@@ -3,15 +3,18 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.seed.activity import create_reads, create_report, create_request
+from dev.seed.activity import create_reads, create_replies, create_report, create_request
 from dev.seed.courses import create_courses, create_faculties
+from dev.seed.documents import store_submissions
 from dev.seed.papers import build_papers
 from dev.seed.schemas import load_community_seed, load_course_seeds
-from dev.seed.submissions import SubmissionSeeder
+from dev.seed.submissions import build_solutions, build_submissions
+from dev.seed.typesetting import DocumentText
 from dev.seed.users import create_subscription, create_user
-from pastwise.catalogue.models import Faculty
+from pastwise.catalogue.models import Faculty, Submission
 from pastwise.core.database import open_database
 from pastwise.core.settings import Settings
+from pastwise.storage.file_storage import FileStorage
 
 
 async def insert_seed_data(db_session: AsyncSession, settings: Settings) -> None:
@@ -25,14 +28,19 @@ async def insert_seed_data(db_session: AsyncSession, settings: Settings) -> None
         user_key: await create_user(db_session, user_seed, faculties[user_seed.faculty])
         for user_key, user_seed in community_seed.users.items()
     }
-    submission_seeder = SubmissionSeeder(db_session, settings, users)
+    requests = [await create_request(db_session, seed, users) for seed in community_seed.requests]
+
+    texts: dict[Submission, DocumentText] = {}
     for paper in papers.values():
-        await submission_seeder.create_material(courses[paper.course.code], paper)
-    for request_seed in community_seed.requests:
-        request = await create_request(db_session, request_seed, users)
-        if request_seed.solutions:
-            paper = papers[request_seed.key]
-            await submission_seeder.create_solutions(request, paper, request_seed.solutions)
+        course = courses[paper.course.code]
+        texts.update(build_submissions(paper, course, users, settings.university_name))
+    for request, seed in zip(requests, community_seed.requests, strict=True):
+        if seed.solutions:
+            texts.update(build_solutions(request, papers[seed.key], seed.solutions, users))
+    await store_submissions(db_session, FileStorage(settings.storage_directory), texts)
+
+    for request, seed in zip(requests, community_seed.requests, strict=True):
+        await create_replies(db_session, request, seed, users)
     for report_seed in community_seed.reports:
         await create_report(db_session, report_seed, users[report_seed.reporter])
     for reads_seed in community_seed.reads:

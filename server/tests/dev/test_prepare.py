@@ -1,9 +1,12 @@
 import socket
+from unittest.mock import AsyncMock
 
 import pytest
 
 from dev.prepare import prepare_database
+from dev.seed.service import seed_database
 from dev.settings import load_dev_settings
+from pastwise.catalogue.models import Faculty
 
 
 def test_unreachable_postgresql_exits_with_one_line_of_advice(monkeypatch):
@@ -14,3 +17,13 @@ def test_unreachable_postgresql_exits_with_one_line_of_advice(monkeypatch):
 
         with pytest.raises(SystemExit, match=rf"\AStart PostgreSQL.*port {port}.*\Z"):
             prepare_database(load_dev_settings())
+
+
+async def test_failure_in_the_last_step_leaves_no_row_and_no_file(settings, factory, monkeypatch):
+    monkeypatch.setattr("dev.seed.service.create_subscription", AsyncMock(side_effect=TimeoutError))
+
+    with pytest.raises(TimeoutError):
+        await seed_database(settings)
+
+    assert await factory.list_rows(Faculty) == []
+    assert [path for path in settings.storage_directory.rglob("*") if path.is_file()] == []
