@@ -39,8 +39,10 @@ class ChildProcess(threading.local):
         self.connection, child_connection = Pipe()
         with child_connection:
             return subprocess.Popen(
-                [sys.executable, "-m", __name__, str(child_connection.fileno())],
+                [sys.executable, "-P", "-m", __name__, str(child_connection.fileno())],
                 pass_fds=[child_connection.fileno()],
+                # The child imports from the parent's path, never from the working directory.
+                env=os.environ | {"PYTHONPATH": os.pathsep.join(sys.path)},
                 stdin=subprocess.DEVNULL,
                 # Parser warnings quote file content and would corrupt the JSON log.
                 stdout=subprocess.DEVNULL,

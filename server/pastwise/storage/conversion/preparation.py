@@ -52,7 +52,9 @@ def inspect_pdf(pdf_path: Path, thumbnail_path: Path) -> int:
             write_thumbnail(pdf, thumbnail_path)
             return len(pdf)
     except PdfiumError as error:
-        if error.err_code in (FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY):
+        # For a PDF without pages, `err_code` is left over from an earlier file in this process.
+        is_encrypted = b"/Encrypt" in pdf_path.read_bytes()
+        if is_encrypted and error.err_code in (FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY):
             raise InvalidInputError(
                 "pdf_password_required", "the PDF must open without a password"
             ) from None

@@ -1,0 +1,60 @@
+import pytest
+
+from pastwise.core.clock import get_current_time
+
+
+async def test_list_holds_every_kind_newest_first(moderator, factory):
+    material = await factory.create_material(author=moderator.user, title="Final exam")
+    await factory.create_solution(material, author=moderator.user, status="pending")
+    await factory.create_answer_key(material, author=moderator.user, status="rejected")
+
+    items = (await moderator.list_uploads())["items"]
+
+    assert [(item["kind"], item["status"], item["rejectReason"]) for item in items] == [
+        ("answer_key", "rejected", "The pages are blurred."),
+        ("solution", "pending", None),
+        ("material", "approved", None),
+    ]
+    assert {(item["title"], item["course"]["code"], item["materialId"]) for item in items} == {
+        ("Final exam", "CSC 201", str(material.id))
+    }
+
+
+async def test_solution_to_a_request_has_the_course_title(student, factory, material_request):
+    await factory.create_solution(author=student.user, request_id=material_request.id)
+
+    [item] = (await student.list_uploads())["items"]
+
+    assert (item["title"], item["materialId"]) == ("Data Structures", None)
+    assert item["requestId"] == str(material_request.id)
+
+
+async def test_takedown_is_distinct_from_rejection(student, factory):
+    await factory.create_material(author=student.user, status="rejected")
+    await factory.create_material(
+        author=student.user, status="rejected", taken_down_at=get_current_time()
+    )
+
+    items = (await student.list_uploads())["items"]
+
+    assert [item["isTakenDown"] for item in items] == [True, False]
+
+
+async def test_list_excludes_other_users_uploads(student, moderator, factory):
+    await factory.create_material(author=student.user)
+
+    assert await moderator.list_uploads() == {"items": [], "nextCursor": None}
+
+
+@pytest.mark.parametrize(("material_count", "solution_count"), [(21, 0), (11, 11)])
+async def test_cursor_returns_each_upload_once(student, factory, material_count, solution_count):
+    columns = {"author": student.user, "created_at": get_current_time()}
+    uploads = [await factory.create_material(**columns) for _ in range(material_count)]
+    uploads += [await factory.create_solution(**columns) for _ in range(solution_count)]
+
+    first_page = await student.list_uploads()
+    second_page = await student.list_uploads(cursor=first_page["nextCursor"])
+
+    listed_ids = [item["id"] for item in first_page["items"] + second_page["items"]]
+    assert listed_ids == sorted((str(upload.id) for upload in uploads), reverse=True)
+    assert second_page["nextCursor"] is None
