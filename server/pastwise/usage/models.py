@@ -46,12 +46,19 @@ class TrendingScore(Base):
 
     __tablename__ = "trending_scores"
     __table_args__ = (
-        Index("ix_trending_scores_rank", "reader_count", "material_created_at", "material_id"),
+        Index(
+            "ix_trending_scores_rank",
+            "reader_count",
+            "material_created_at",
+            "material_id",
+            "course_id",
+        ),
     )
 
     material_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("materials.id", ondelete="CASCADE"), primary_key=True
     )
     reader_count: Mapped[int]
-    # A copy of the tie-breaker, so that one index holds the whole sort order.
+    # Copies of the material's columns, so that one index serves the sort order and the filter.
     material_created_at: Mapped[datetime]
+    course_id: Mapped[uuid.UUID]

@@ -2,17 +2,15 @@
 
 import uuid
 from datetime import datetime, timedelta
-from typing import Annotated
+from typing import Annotated, NamedTuple
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import (
-    ColumnElement,
     Select,
     delete,
     exists,
     func,
     literal_column,
-    or_,
     select,
     tuple_,
     union_all,
@@ -21,8 +19,9 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pastwise.catalogue.models import Course, Department, Material
+from pastwise.catalogue.models import Course, Material
 from pastwise.catalogue.schemas import MaterialResponse
+from pastwise.catalogue.search.filters import is_taken_by_faculty
 from pastwise.catalogue.visibility import is_approved
 from pastwise.core.clock import get_current_time
 from pastwise.core.pagination import Page, decode_cursor, encode_cursor
@@ -30,20 +29,25 @@ from pastwise.usage.models import TrendingScore, UsageGrant
 
 TRENDING_WINDOW = timedelta(days=7)
 
-# The reader count, creation time and id of a material.
-Rank = tuple[int, datetime, uuid.UUID]
-RankSelect = Select[int, datetime, uuid.UUID]
 
-RANK_ADAPTER: TypeAdapter[Rank] = TypeAdapter(
-    tuple[Annotated[int, Field(ge=0, lt=2**31)], AwareDatetime, uuid.UUID]
-)
+class Rank(NamedTuple):
+    reader_count: Annotated[int, Field(ge=0, lt=2**31)]
+    created_at: AwareDatetime
+    material_id: uuid.UUID
+
+
+RankSelect = Select[int, datetime, uuid.UUID]
+RANK_ADAPTER = TypeAdapter(Rank)
 
 
 async def adjust_reader_count(db_session: AsyncSession, material: Material, delta: int) -> None:
     await db_session.execute(
         insert(TrendingScore)
         .values(
-            material_id=material.id, reader_count=delta, material_created_at=material.created_at
+            material_id=material.id,
+            reader_count=delta,
+            material_created_at=material.created_at,
+            course_id=material.course_id,
         )
         .on_conflict_do_update(
             index_elements=[TrendingScore.material_id],
@@ -80,36 +84,54 @@ async def subtract_expired_readers(db_session: AsyncSession) -> None:
     await db_session.execute(delete(TrendingScore).filter_by(reader_count=0))
 
 
-def build_material_filter(faculty_id: uuid.UUID | None, level: int | None) -> ColumnElement[bool]:
-    course_ids = select(Course.id)
+async def copy_corrected_course_ids(db_session: AsyncSession) -> None:
+    await db_session.execute(
+        update(TrendingScore)
+        .where(TrendingScore.material_id == Material.id)
+        .where(TrendingScore.course_id != Material.course_id)
+        .values(course_id=Material.course_id)
+    )
+
+
+def select_course_ids(faculty_id: uuid.UUID | None, level: int | None) -> Select[uuid.UUID]:
+    statement = select(Course.id)
     if faculty_id is not None:
-        course_ids = course_ids.join(Department).where(
-            or_(Department.faculty_id == faculty_id, Course.is_general)
-        )
+        statement = statement.where(is_taken_by_faculty(faculty_id))
     if level is not None:
-        course_ids = course_ids.where(Course.level == level)
-    return is_approved(Material) & Material.course_id.in_(course_ids)
+        statement = statement.where(Course.level == level)
+    return statement
 
 
-def select_read_ranks(after_rank: Rank | None) -> RankSelect:
+def select_read_ranks(course_ids: Select[uuid.UUID], after_rank: Rank | None) -> RankSelect:
     columns = (
         TrendingScore.reader_count,
         TrendingScore.material_created_at,
         TrendingScore.material_id,
     )
-    statement = select(*columns).join(Material).order_by(*(column.desc() for column in columns))
+    # IS TRUE makes this a hashed filter on the ordered index scan. A bare IN becomes a join,
+    # which reads and sorts every material of the courses. EXISTS skips a scan with no matches.
+    is_in_courses = TrendingScore.course_id.in_(course_ids).is_(True)
+    statement = (
+        select(*columns)
+        .join(Material)
+        .where(course_ids.exists(), is_in_courses, is_approved(Material))
+        .order_by(*(column.desc() for column in columns))
+    )
     return statement if after_rank is None else statement.where(tuple_(*columns) < after_rank)
 
 
-def select_unread_ranks(after_rank: Rank | None) -> RankSelect:
+def select_unread_ranks(course_ids: Select[uuid.UUID], after_rank: Rank | None) -> RankSelect:
     statement: RankSelect = (
         select(literal_column("0"), Material.created_at, Material.id)
+        .where(Material.course_id.in_(course_ids), is_approved(Material))
         .where(~exists().where(TrendingScore.material_id == Material.id))
         .order_by(Material.created_at.desc(), Material.id.desc())
     )
-    if after_rank is None or after_rank[0] > 0:
+    if after_rank is None or after_rank.reader_count > 0:
         return statement
-    return statement.where(tuple_(Material.created_at, Material.id) < after_rank[1:])
+    return statement.where(
+        tuple_(Material.created_at, Material.id) < (after_rank.created_at, after_rank.material_id)
+    )
 
 
 async def fetch_trending_page(
@@ -119,18 +141,19 @@ async def fetch_trending_page(
     limit: int,
     cursor: str | None,
 ) -> Page[MaterialResponse]:
-    """Merge two index scans that each stop after one page: read materials, then unread ones."""
+    """Fetch read materials in index order, and unread ones only to fill the page."""
     after_rank = None if cursor is None else decode_cursor(cursor, RANK_ADAPTER)
-    material_filter = build_material_filter(faculty_id, level)
-    ranks = union_all(
-        select_read_ranks(after_rank).where(material_filter).limit(limit + 1),
-        select_unread_ranks(after_rank).where(material_filter).limit(limit + 1),
-    ).subquery()
+    course_ids = select_course_ids(faculty_id, level)
+    read_ranks = select_read_ranks(course_ids, after_rank).limit(limit + 1).cte()
+    read_count = select(func.count()).select_from(read_ranks).scalar_subquery()
+    unread_ranks = (
+        select_unread_ranks(course_ids, after_rank).where(read_count <= limit).limit(limit + 1)
+    )
+    ranks = union_all(select(read_ranks), unread_ranks).subquery()
     result = await db_session.execute(
         select(Material, ranks.c.reader_count)
         .join(ranks, ranks.c.material_id == Material.id)
         .order_by(*(column.desc() for column in ranks.c))
-        .limit(limit + 1)
     )
     rows = result.all()
     items = [MaterialResponse.model_validate(material) for material, _ in rows[:limit]]

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from pastwise.usage.jobs import expire_usage_grants
+from pastwise.usage.jobs import create_jobs, purge_usage_grants
 from pastwise.usage.models import TrendingScore, UsageGrant
 from pastwise.usage.service import has_file_grant
 
@@ -88,7 +88,7 @@ async def test_repeated_requests_store_one_row(factory, request_grant, material,
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_count"), [(90, 1), (91, 0)])
-async def test_job_deletes_grants_after_ninety_days(
+async def test_jobs_delete_grants_after_ninety_days(
     factory,
     session_factory,
     request_grant,
@@ -101,7 +101,8 @@ async def test_job_deletes_grants_after_ninety_days(
     await request_grant(guest_headers, material)
     frozen_clock.shift(timedelta(days=elapsed_days))
 
-    await expire_usage_grants(session_factory)
+    for job in create_jobs():
+        await job.run(session_factory)
 
     assert len(await factory.list_rows(UsageGrant)) == expected_count
     assert await factory.list_rows(TrendingScore) == []
@@ -126,7 +127,7 @@ async def test_job_anonymizes_the_grants_of_the_deletion_day_after_midnight(
     await client.delete("/me", headers=user_headers)
     frozen_clock.shift(timedelta(days=1))
 
-    await expire_usage_grants(session_factory)
+    await purge_usage_grants(session_factory)
 
     [grant] = await factory.list_rows(UsageGrant)
     assert (grant.user_id, grant.installation_id, grant.deleted_email_hash) == (None, None, None)

@@ -7,7 +7,7 @@ from sqlalchemy import update
 
 from pastwise.catalogue.models import Material
 from pastwise.core.pagination import encode_cursor
-from pastwise.usage.jobs import expire_usage_grants
+from pastwise.usage.jobs import refresh_trending_scores
 from pastwise.usage.models import TrendingScore
 
 
@@ -90,6 +90,19 @@ async def test_unapproved_materials_are_not_listed(client, db_session, create_re
     assert await list_titles(client) == []
 
 
+async def test_job_moves_a_corrected_material_to_its_new_course(
+    client, factory, session_factory, create_read_material
+):
+    await create_read_material("Corrected", reader_count=1)
+    course = await factory.create_course("CSC 301", level=300)
+    async with session_factory.begin() as db_session:
+        await db_session.execute(update(Material).values(course_id=course.id))
+
+    await refresh_trending_scores(session_factory)
+
+    assert await list_titles(client, level=300) == ["Corrected"]
+
+
 async def test_reader_counts_once_across_days_actions_sessions_and_installations(
     factory, request_grant, material, user, guest_headers, user_headers, frozen_clock
 ):
@@ -130,7 +143,7 @@ async def test_readers_expire_after_seven_days(
     await create_read_material("Newer")
     frozen_clock.shift(timedelta(days=elapsed_days))
 
-    await expire_usage_grants(session_factory)
+    await refresh_trending_scores(session_factory)
 
     assert await list_titles(client) == expected_titles
 
@@ -143,7 +156,7 @@ async def test_reading_again_restarts_the_window_of_that_reader_only(
         await request_grant(guest_headers, material)
         frozen_clock.shift(timedelta(days=5))
 
-    await expire_usage_grants(session_factory)
+    await refresh_trending_scores(session_factory)
 
     assert await get_reader_count(factory, material) == 1
 
