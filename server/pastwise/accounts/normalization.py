@@ -9,16 +9,22 @@ from pastwise.core.errors import InvalidInputError
 
 MIN_DISPLAY_NAME_LETTERS = 2
 MAX_DISPLAY_NAME_LENGTH = 60
+# Unicode classifies these as letters, but they render as blanks.
+HANGUL_FILLERS = "\u115f\u1160\u3164\uffa0"
 
 
-def remove_format_characters(text: str) -> str:
-    """Remove the zero-width and direction characters that pasted text can contain."""
-    return "".join(character for character in text if unicodedata.category(character) != "Cf")
+def remove_invisible_characters(text: str) -> str:
+    """Remove the zero-width, direction and filler characters that pasted text can contain."""
+    return "".join(
+        character
+        for character in text
+        if unicodedata.category(character) != "Cf" and character not in HANGUL_FILLERS
+    )
 
 
 def normalize_email(email: str) -> str:
     """Validate `email` and return it in lower case and without whitespace."""
-    email = "".join(remove_format_characters(email).split()).lower()
+    email = "".join(remove_invisible_characters(email).split()).lower()
     # A header parser would decode an RFC 2047 encoded word into a different address.
     if "=?" in email:
         raise InvalidInputError("invalid_email", "email must not contain '=?'")
@@ -36,7 +42,7 @@ def extract_base_letters(text: str) -> str:
 
 def normalize_display_name(display_name: str) -> str:
     """Validate `display_name` and return it in NFC with single spaces."""
-    words = remove_format_characters(display_name).split()
+    words = remove_invisible_characters(display_name).split()
     display_name = unicodedata.normalize("NFC", " ".join(words))
     if len(display_name) > MAX_DISPLAY_NAME_LENGTH:
         raise InvalidInputError(

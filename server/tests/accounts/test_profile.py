@@ -34,7 +34,9 @@ async def test_display_name_is_normalized(patch_profile, display_name, expected_
     assert (await patch_profile(displayName=display_name)).json()["displayName"] == expected_name
 
 
-@pytest.mark.parametrize("display_name", ["", "A", "...", "\u200b\u200b", "Ada\x07", "a" * 61])
+@pytest.mark.parametrize(
+    "display_name", ["", "A", "...", "\u200b\u200b", "\u3164\u3164", "Ada\x07", "a" * 61]
+)
 async def test_invalid_display_name_is_rejected(patch_profile, display_name):
     assert get_error(await patch_profile(displayName=display_name)) == (422, "invalid_display_name")
 
