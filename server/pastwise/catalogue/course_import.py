@@ -12,7 +12,7 @@ from pastwise.catalogue.course_codes import get_lookup_key
 from pastwise.catalogue.course_rows import CourseRow
 from pastwise.catalogue.models import Course, CourseCode, Department, Faculty
 from pastwise.catalogue.service import build_course_codes
-from pastwise.core.csv_import import ErrorCollector
+from pastwise.core.csv_import import ErrorCollector, convert_to_snake_case
 
 
 class ImportOutcome(StrEnum):
@@ -22,7 +22,7 @@ class ImportOutcome(StrEnum):
 
 
 class CourseImporter:
-    """Applies rows to the catalogue, which it indexes in memory. Names match in any case."""
+    """Applies rows to the catalogue. Names match regardless of case and punctuation."""
 
     def __init__(self, db_session: AsyncSession) -> None:
         self.db_session = db_session
@@ -32,14 +32,16 @@ class CourseImporter:
 
     async def load_catalogue(self) -> None:
         for faculty in await self.db_session.scalars(select(Faculty)):
-            self.faculties[faculty.name.casefold()] = faculty
+            self.faculties[convert_to_snake_case(faculty.name)] = faculty
         for department in await self.db_session.scalars(select(Department)):
-            self.departments[department.faculty_id, department.name.casefold()] = department
+            self.departments[department.faculty_id, convert_to_snake_case(department.name)] = (
+                department
+            )
         for course in await self.db_session.scalars(select(Course)):
             self.courses_by_key |= dict.fromkeys(course.lookup_keys, course)
 
     async def find_or_create_faculty(self, name: str) -> Faculty:
-        key = name.casefold()
+        key = convert_to_snake_case(name)
         if key not in self.faculties:
             self.faculties[key] = Faculty(name=name)
             self.db_session.add(self.faculties[key])
@@ -48,7 +50,7 @@ class CourseImporter:
 
     async def find_or_create_department(self, row: CourseRow) -> Department:
         faculty = await self.find_or_create_faculty(row.faculty_name)
-        key = (faculty.id, row.department_name.casefold())
+        key = (faculty.id, convert_to_snake_case(row.department_name))
         if key not in self.departments:
             self.departments[key] = Department(faculty_id=faculty.id, name=row.department_name)
             self.db_session.add(self.departments[key])

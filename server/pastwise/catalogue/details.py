@@ -1,5 +1,6 @@
 """Builds the responses for the faculty list, one course and one material."""
 
+import functools
 import uuid
 
 from sqlalchemy import Select, and_, false, func, or_, select
@@ -30,6 +31,7 @@ from pastwise.core.errors import NotFoundError
 DEFAULT_LEVELS = frozenset({100, 200, 300, 400, 500})
 
 
+@functools.cache
 def select_courses() -> Select[Course]:
     """Select courses with `material_count` loaded."""
     material_count = (

@@ -30,6 +30,7 @@ from pastwise.storage.models import Document
 
 ANSWER_KEY_PRODUCT_PREFIX = "key_"
 LEVELS = (100, 200, 300, 400, 500, 600, 700)
+SEARCH_COLUMNS = ["status", "type", "document_id"]
 
 
 class Semester(StrEnum):
@@ -187,8 +188,9 @@ class Material(Submission):
     __table_args__ = (
         *create_submission_constraints("materials"),
         CheckConstraint("is_session_year(session_year)", name="session_year"),
-        Index(None, "course_id", "session_year", "id"),
-        Index(None, "session_year", "id"),
+        # The included columns let search and counts use index-only scans.
+        Index(None, "course_id", "session_year", "id", postgresql_include=SEARCH_COLUMNS),
+        Index(None, "session_year", "id", postgresql_include=["course_id", *SEARCH_COLUMNS]),
         Index(None, "created_at"),
         Index(None, "title_vector", postgresql_using="gin"),
     )

@@ -74,8 +74,8 @@ async def test_renamed_course_keeps_its_materials(import_rows, factory, search_i
     assert await search_ids("cos 211") == await search_ids("csc 201") == [material.id]
 
 
-async def test_faculty_and_department_names_match_in_any_case(import_rows, factory):
-    await import_rows(VALID_ROW, "SCIENCE,computer science,CSC 202,Compilers,200")
+async def test_faculty_and_department_names_ignore_case_and_punctuation(import_rows, factory):
+    await import_rows(VALID_ROW, "SCIENCE.,computer science,CSC 202,Compilers,200")
 
     assert [row.name for row in await factory.list_rows(Faculty)] == ["Science"]
     assert [row.name for row in await factory.list_rows(Department)] == ["Computer Science"]

@@ -204,3 +204,10 @@ async def test_matched_course_counts_its_approved_materials(client, factory):
     response = await client.get("/materials", params={"q": "csc 201"})
 
     assert response.json()["matchedCourse"]["materialCount"] == 1
+
+
+async def test_alias_hyphenated_to_a_code_is_not_a_search_term(create_paper, search_ids):
+    await create_paper("ZVU examination")
+    await create_paper("Define a stack.")
+
+    assert await search_ids("ZVU-CSC 201") == await search_ids("CSC 201")

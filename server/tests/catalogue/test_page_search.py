@@ -1,5 +1,6 @@
 import pytest
 
+from pastwise.catalogue.search import tiers
 from pastwise.catalogue.search.title_matching import MAX_TYPO_PAGE_COUNT
 
 
@@ -134,3 +135,17 @@ async def test_answer_key_text_is_not_searched(factory, search_ids):
     await factory.create_answer_key(document=document)
 
     assert await search_ids("recursion") == []
+
+
+async def test_unknown_code_does_not_match_its_parts_on_a_page(create_paper, search_ids):
+    await create_paper("CSC 201. Convert 999 to binary.")
+
+    assert await search_ids("csc 999") == []
+
+
+async def test_boilerplate_words_are_ordered_by_session_only(create_paper, search_ids, monkeypatch):
+    monkeypatch.setattr(tiers, "COMMON_PAGE_COUNT", 2)
+    newer = await create_paper("Questions to answer.", session_year="2024/2025")
+    older = await create_paper("Answer questions 1 and 2.", session_year="2023/2024")
+
+    assert await search_ids("answer questions") == [newer.id, older.id]

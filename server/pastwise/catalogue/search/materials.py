@@ -1,6 +1,7 @@
 """Material search."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from pydantic import TypeAdapter
 from sqlalchemy import any_, bindparam, select
@@ -21,7 +22,7 @@ from pastwise.catalogue.search.filters import (
 from pastwise.catalogue.search.query_resolver import ResolvedQuery, resolve_query
 from pastwise.catalogue.search.ranking import Hit, Position, fetch_hits
 from pastwise.catalogue.search.snippets import fetch_text_matches
-from pastwise.catalogue.search.tiers import FILTERS_ONLY_TIER, TierRank, generate_tiers
+from pastwise.catalogue.search.tiers import TierRank
 from pastwise.core.pagination import PAGE_SIZE, decode_cursor, encode_cursor
 from pastwise.core.settings import Settings
 
@@ -35,12 +36,13 @@ async def find_hits(
     filters = build_material_filters(parameters, query.course_filters)
     cursor = parameters.cursor
     start = None if cursor is None else decode_cursor(cursor, POSITION_ADAPTER)
-    hits = await fetch_hits(db_session, query.parsed, generate_tiers(query), filters, start)
+    hits = await fetch_hits(db_session, query, filters, start)
 
     # If the words beside a course code match nothing, list the course's materials.
     has_no_match = start.tier_rank == TierRank.FILTERS_ONLY if start else not hits
     if query.code_course_ids and query.parsed.text and has_no_match:
-        return await fetch_hits(db_session, query.parsed, [FILTERS_ONLY_TIER], filters, start)
+        code_query = replace(query, parsed=replace(query.parsed, text=""))
+        return await fetch_hits(db_session, code_query, filters, start)
     return hits
 
 

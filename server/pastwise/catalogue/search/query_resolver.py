@@ -52,9 +52,12 @@ async def resolve_query(
     db_session: AsyncSession, settings: Settings, query_text: str, filters: Sequence[Condition]
 ) -> ResolvedQuery:
     normalized_text = normalize_query(query_text)
-    text = remove_names(normalized_text, get_university_names(settings))
+    names = get_university_names(settings)
+    text = remove_names(normalized_text, names)
     code_match = await match_course_codes(db_session, text)
-    query = parse_query(code_match.remaining_text)
+    # Removes an alias that was kept as a possible campus prefix, if it was not one.
+    remaining_text = remove_names(code_match.remaining_text, names)
+    query = parse_query(remaining_text)
 
     if code_match.course_ids:
         filters = [*filters, is_any_of(Course.id, code_match.course_ids)]
@@ -70,7 +73,7 @@ async def resolve_query(
 
     await configure_text_search(db_session)
     if query.material_type:
-        untyped_query = parse_query(code_match.remaining_text, has_type_hint=False)
+        untyped_query = parse_query(remaining_text, has_type_hint=False)
         if await is_in_course_title(db_session, untyped_query.text, filters):
             query = untyped_query
     title_match = await match_course_titles(db_session, query.text, filters)

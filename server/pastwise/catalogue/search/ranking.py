@@ -1,9 +1,9 @@
 """Reads one page of hits from a sequence of tiers, with a keyset position."""
 
 import uuid
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
-from typing import Annotated, Any, NamedTuple
+from typing import Annotated, NamedTuple
 
 from pydantic import Field
 from sqlalchemy import ColumnElement, Integer, Select, case, cast, literal_column, select, tuple_
@@ -12,8 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pastwise.catalogue.models import Material
 from pastwise.catalogue.search.filters import Condition
 from pastwise.catalogue.search.query_parser import ParsedQuery
-from pastwise.catalogue.search.text_queries import TextQuery
-from pastwise.catalogue.search.tiers import Tier, TierRank
+from pastwise.catalogue.search.query_resolver import ResolvedQuery
+from pastwise.catalogue.search.text_queries import TextQuery, match_page_without_index
+from pastwise.catalogue.search.tiers import Tier, TierRank, generate_tiers
 from pastwise.core.pagination import PAGE_SIZE
 from pastwise.core.schemas import InputText
 from pastwise.storage.models import DocumentPage
@@ -53,67 +54,92 @@ def build_hint_score(query: ParsedQuery) -> ColumnElement[int]:
     return score
 
 
-def sort_candidates(candidates: CandidateSelect, limit: int) -> CandidateSelect:
+def sort_candidates(candidates: CandidateSelect) -> CandidateSelect:
     columns = candidates.selected_columns
     return candidates.order_by(
         columns.hint_score.desc(), columns.session_year.desc(), columns.id.desc()
-    ).limit(limit)
-
-
-def select_by_probe(candidates: CandidateSelect, page_query: TextQuery) -> CandidateSelect:
-    """Test the pages of the leading candidates in order. Common words fill a page this way."""
-    leading = sort_candidates(candidates, PROBE_MATERIAL_COUNT).subquery()
-    matching_page = select(DocumentPage.page_number).where(
-        DocumentPage.document_id == leading.c.document_id,
-        # IS TRUE hides the condition from the GIN index, which would be scanned for each row.
-        DocumentPage.search_vector.bool_op("@@")(page_query).is_(True),
     )
-    return select(leading).where(matching_page.limit(1).scalar_subquery().is_not(None))
 
 
-def select_all_matches(candidates: CandidateSelect, tier: Tier) -> CandidateSelect:
-    """Find every match before sorting, so that a LIMIT cannot cause a scan of all materials."""
-    return select(candidates.where(tier.condition).cte().prefix_with("MATERIALIZED"))
+def filter_by_pages(
+    candidates: CandidateSelect, required: Sequence[TextQuery], excluded: Sequence[TextQuery]
+) -> CandidateSelect:
+    """Test each candidate's pages after sorting, so that a LIMIT stops the tests early."""
+    # OFFSET 0 keeps the planner from moving the tests below the sort.
+    ordered = sort_candidates(candidates).offset(literal_column("0")).subquery()
+
+    def has_matching_page(page_query: TextQuery) -> Condition:
+        pages = select(DocumentPage.page_number).where(
+            DocumentPage.document_id == ordered.c.document_id, match_page_without_index(page_query)
+        )
+        return pages.limit(1).scalar_subquery().is_not(None)
+
+    return select(ordered).where(
+        *(has_matching_page(page_query) for page_query in required),
+        *(~has_matching_page(page_query) for page_query in excluded),
+    )
 
 
-async def fetch_tier_rows(
-    db_session: AsyncSession, candidates: CandidateSelect, tier: Tier, limit: int
-) -> Sequence[Any]:
-    async def fetch_rows(statement: CandidateSelect) -> Sequence[Any]:
-        return (await db_session.execute(sort_candidates(statement, limit))).all()
-
+def generate_statements(
+    candidates: CandidateSelect, tier: Tier, earlier_tiers: Sequence[Tier]
+) -> Iterator[CandidateSelect]:
+    """Yield statements for the tier's leading rows, cheapest first. The last finds every row."""
+    excluded_queries = []
+    for earlier_tier in earlier_tiers:
+        if earlier_tier.page_query is None:
+            candidates = candidates.where(~earlier_tier.condition)
+        else:
+            excluded_queries.append(earlier_tier.page_query)
     if tier.page_query is None:
-        return await fetch_rows(candidates.where(tier.condition))
-    rows = await fetch_rows(select_by_probe(candidates, tier.page_query))
-    return rows if len(rows) == limit else await fetch_rows(select_all_matches(candidates, tier))
+        yield candidates.where(tier.condition)
+        return
+    leading = select(sort_candidates(candidates).limit(PROBE_MATERIAL_COUNT).subquery())
+    yield filter_by_pages(leading, [tier.page_query], excluded_queries)
+    # Without MATERIALIZED, the LIMIT can make the planner test every material in order.
+    matches = select(candidates.where(tier.condition).cte().prefix_with("MATERIALIZED"))
+    yield filter_by_pages(matches, [], excluded_queries)
+
+
+async def fetch_tier_hits(
+    db_session: AsyncSession, statements: Iterable[CandidateSelect], tier: Tier, limit: int
+) -> list[Hit]:
+    for statement in statements:
+        rows = (await db_session.execute(sort_candidates(statement).limit(limit))).all()
+        if len(rows) == limit:
+            break
+    return [
+        Hit(Position(tier.rank, hint_score, session_year, material_id), document_id, tier)
+        for hint_score, session_year, material_id, document_id in rows
+    ]
+
+
+def select_candidates(
+    query: ParsedQuery, filters: Sequence[Condition], tier: Tier, start: Position | None
+) -> CandidateSelect:
+    hint_score = build_hint_score(query)
+    candidates = select(
+        hint_score.label("hint_score"), Material.session_year, Material.id, Material.document_id
+    ).where(*filters)
+    if start and tier.rank == start.tier_rank:
+        return candidates.where(tuple_(hint_score, Material.session_year, Material.id) < start[1:])
+    return candidates
 
 
 async def fetch_hits(
     db_session: AsyncSession,
-    query: ParsedQuery,
-    tiers: Iterable[Tier],
+    query: ResolvedQuery,
     filters: Sequence[Condition],
     start: Position | None,
 ) -> list[Hit]:
     """Return up to PAGE_SIZE + 1 hits after `start`. A tier runs only if the page is not full."""
-    hint_score = build_hint_score(query)
-    unmatched = select(
-        hint_score.label("hint_score"), Material.session_year, Material.id, Material.document_id
-    ).where(*filters)
     hits: list[Hit] = []
-    for tier in tiers:
-        candidates = unmatched
-        unmatched = unmatched.where(~tier.condition)
-        if start and tier.rank < start.tier_rank:
-            continue
-        if start and tier.rank == start.tier_rank:
-            sort_key = tuple_(hint_score, Material.session_year, Material.id)
-            candidates = candidates.where(sort_key < start[1:])
-        rows = await fetch_tier_rows(db_session, candidates, tier, PAGE_SIZE + 1 - len(hits))
-        hits += [
-            Hit(Position(tier.rank, score, session_year, material_id), document_id, tier)
-            for score, session_year, material_id, document_id in rows
-        ]
+    earlier_tiers: list[Tier] = []
+    async for tier in generate_tiers(db_session, query):
+        if start is None or tier.rank >= start.tier_rank:
+            candidates = select_candidates(query.parsed, filters, tier, start)
+            statements = generate_statements(candidates, tier, earlier_tiers)
+            hits += await fetch_tier_hits(db_session, statements, tier, PAGE_SIZE + 1 - len(hits))
         if len(hits) > PAGE_SIZE:
             break
+        earlier_tiers.append(tier)
     return hits

@@ -16,6 +16,7 @@ from pastwise.catalogue.search.text_queries import (
     ENGLISH_CONFIGURATION,
     TextQuery,
     convert_to_any_word_query,
+    match_page_without_index,
 )
 from pastwise.storage.models import DocumentPage
 
@@ -55,7 +56,7 @@ def select_headlines(
         select(DocumentPage.document_id, DocumentPage.page_number, DocumentPage.text)
         .where(
             is_any_of(DocumentPage.document_id, document_ids),
-            DocumentPage.search_vector.bool_op("@@")(page_query).is_(True),
+            match_page_without_index(page_query),
         )
         .ext(distinct_on(DocumentPage.document_id))
         .order_by(

@@ -10,8 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pastwise.catalogue.models import Course
 from pastwise.catalogue.search.filters import Condition
 from pastwise.catalogue.search.query_parser import split_terms
-from pastwise.catalogue.search.text_queries import build_all_words_query, build_title_query
-from pastwise.storage.models import DocumentPage
+from pastwise.catalogue.search.text_queries import build_title_query, count_pages_with_words
 
 # A shorter word has too few trigrams to distinguish a typo from another word: "heap", "heat".
 MIN_TYPO_LENGTH = 5
@@ -41,13 +40,6 @@ async def is_in_course_title(
     return await db_session.scalar(statement.limit(1)) is not None
 
 
-async def is_common_in_pages(db_session: AsyncSession, text: str) -> bool:
-    statement = select(DocumentPage.page_number).where(
-        DocumentPage.search_vector.bool_op("@@")(build_all_words_query(text))
-    )
-    return await db_session.scalar(statement.offset(MAX_TYPO_PAGE_COUNT).limit(1)) is not None
-
-
 async def match_misspelled_title(
     db_session: AsyncSession, text: str, filters: Sequence[Condition]
 ) -> list[uuid.UUID]:
@@ -66,7 +58,10 @@ async def match_misspelled_title(
         .fetch(1, with_ties=True)
     )
     course_ids = list(await db_session.scalars(statement))
-    return [] if course_ids and await is_common_in_pages(db_session, text) else course_ids
+    if not course_ids:
+        return []
+    page_count = await count_pages_with_words(db_session, text, MAX_TYPO_PAGE_COUNT + 1)
+    return course_ids if page_count <= MAX_TYPO_PAGE_COUNT else []
 
 
 async def match_course_titles(
