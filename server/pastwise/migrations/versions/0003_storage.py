@@ -29,6 +29,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("thumbnail_key", name=op.f("uq_documents_thumbnail_key")),
     )
     op.create_table(
+        "content_hashes",
+        sa.Column("digest", sa.Text(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("is_blocked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_content_hashes_document_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("digest", name=op.f("pk_content_hashes")),
+    )
+    op.create_index(
+        op.f("ix_content_hashes_document_id"), "content_hashes", ["document_id"], unique=False
+    )
+    op.create_table(
         "document_pages",
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("page_number", sa.Integer(), nullable=False),
@@ -54,8 +70,50 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
     )
+    op.create_table(
+        "processing_tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "step",
+            sa.Enum(
+                "render_preview",
+                "extract_text",
+                "compress_pdf",
+                "recognize_text",
+                name="step",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("page_number", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_processing_tasks_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_processing_tasks")),
+    )
+    op.create_index(
+        op.f("ix_processing_tasks_document_id"), "processing_tasks", ["document_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_processing_tasks_page_number_due_at"),
+        "processing_tasks",
+        ["page_number", "due_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("processing_tasks")
     op.drop_table("document_pages")
+    op.drop_table("content_hashes")
     op.drop_table("documents")

@@ -32,12 +32,18 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("department_id", sa.Uuid(), nullable=False),
         sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "unprefixed_key",
+            sa.Text(collation="C"),
+            sa.Computed("replace(split_part(code, '-', 2), ' ', '')", persisted=True),
+            nullable=False,
+        ),
         sa.Column("former_codes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column(
-            "title_vector",
+            "search_vector",
             postgresql.TSVECTOR(),
-            sa.Computed("build_title_vector(title)", persisted=True),
+            sa.Computed("build_title_vector(code || ' ' || title)", persisted=True),
             nullable=False,
         ),
         sa.Column("level", sa.Integer(), nullable=False),
@@ -65,6 +71,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_courses_department_id"), "courses", ["department_id"], unique=False)
     op.create_index(
+        op.f("ix_courses_search_vector"),
+        "courses",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
         op.f("ix_courses_title"),
         "courses",
         ["title"],
@@ -72,13 +85,7 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"title": "gin_trgm_ops"},
     )
-    op.create_index(
-        op.f("ix_courses_title_vector"),
-        "courses",
-        ["title_vector"],
-        unique=False,
-        postgresql_using="gin",
-    )
+    op.create_index(op.f("ix_courses_unprefixed_key"), "courses", ["unprefixed_key"], unique=False)
     op.create_table(
         "course_codes",
         sa.Column("lookup_key", sa.Text(collation="C"), nullable=False),

@@ -9,6 +9,14 @@ down_revision = "0004"
 
 def upgrade() -> None:
     op.create_table(
+        "email_codes",
+        sa.Column("recipient_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("recipient_hash", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -29,6 +37,7 @@ def upgrade() -> None:
         ),
         sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("terms_version", sa.Text(), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(terms_accepted_at IS NULL) = (terms_version IS NULL)", name=op.f("ck_users_terms")
@@ -38,6 +47,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        op.f("ix_users_suspended_at"),
+        "users",
+        ["suspended_at"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
         "session_tokens",
@@ -56,3 +72,4 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("session_tokens")
     op.drop_table("users")
+    op.drop_table("email_codes")

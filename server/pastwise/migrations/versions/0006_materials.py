@@ -76,6 +76,7 @@ def upgrade() -> None:
         "materials",
         ["course_id", "session_year", "id"],
         unique=False,
+        postgresql_include=["status", "type", "document_id"],
     )
     op.create_index(op.f("ix_materials_created_at"), "materials", ["created_at"], unique=False)
     op.create_index(
@@ -86,7 +87,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
-        op.f("ix_materials_session_year_id"), "materials", ["session_year", "id"], unique=False
+        op.f("ix_materials_session_year_id"),
+        "materials",
+        ["session_year", "id"],
+        unique=False,
+        postgresql_include=["course_id", "status", "type", "document_id"],
     )
     op.create_index(
         op.f("ix_materials_title_vector"),
