@@ -1,0 +1,3 @@
+export function createFakeSocketOpener() {
+  return null;
+}

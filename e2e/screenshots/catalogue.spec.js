@@ -1,0 +1,89 @@
+import { expect, test } from '../support/fixtures';
+import { captureRequestStates, captureScreen, LONG_NAME } from '../support/screenshots';
+
+test('welcome', async ({ phone }) => {
+  await phone.page.goto('/');
+  await expect(phone.getText('Formerly Federal University, Zuma')).toBeVisible();
+  await captureScreen(phone, 'welcome');
+
+  await phone.pressControl('Start browsing');
+  await phone.selectOption('Faculty', 'Science');
+  await captureScreen(phone, 'welcome-studies');
+
+  await phone.pressControl('Level');
+  await captureScreen(phone, 'welcome-studies-select');
+});
+
+test('home of a new guest', async ({ phone }) => {
+  await phone.launchAsGuest();
+  await expect(phone.getControl('See all')).toBeVisible();
+  await captureScreen(phone, 'home-new');
+
+  await phone.pressControl('Create');
+  await captureScreen(phone, 'home-create-sheet');
+  await captureRequestStates(phone, 'home', '/', /^\/(trending|usage)/);
+});
+
+test('home with a long name', async ({ phone, server }) => {
+  await phone.launchSignedIn(await server.createAccount({ displayName: LONG_NAME }));
+  await expect(phone.getControl('See all')).toBeVisible();
+  await captureScreen(phone, 'home-long-name');
+});
+
+test('trending', async ({ phone }) => {
+  await phone.launchAsGuest();
+  await phone.pressControl('See all');
+  await expect(phone.getControl(/pages/).first()).toBeVisible();
+  await captureScreen(phone, 'trending');
+  await captureRequestStates(phone, 'trending', '/trending', /^\/trending/);
+});
+
+test('search', async ({ phone }) => {
+  await phone.launchAsGuest();
+  await phone.searchMaterials('csc 201');
+  await captureScreen(phone, 'search-course');
+
+  await phone.selectOption('Faculty', 'Science');
+  await phone.selectOption('Level', '200 level');
+  await phone.searchMaterials('binary search tree');
+  await captureScreen(phone, 'search-inside-pages');
+
+  await phone.searchMaterials('xylophone');
+  await captureScreen(phone, 'search-empty');
+
+  await phone.pressControl('Course');
+  await expect(phone.getControl(/^CSC 201/, 'radio')).toBeVisible();
+  await captureScreen(phone, 'search-course-filter');
+  await captureRequestStates(phone, 'search', '/search', /^\/materials/);
+});
+
+test('material', async ({ phone, server }) => {
+  const href = `/materials/${(await server.findPastQuestion()).id}`;
+  await phone.page.goto(href);
+  await expect(phone.getControl('Read')).toBeVisible();
+  await captureScreen(phone, 'material');
+  await captureRequestStates(phone, 'material', href, /^\/materials/);
+
+  await phone.page.goto(`/materials/${crypto.randomUUID()}`);
+  await expect(phone.getText('No longer available')).toBeVisible();
+  await captureScreen(phone, 'material-removed');
+});
+
+test('course', async ({ phone, server }) => {
+  const href = `/courses/${(await server.findPastQuestion()).courseId}`;
+  await phone.page.goto(href);
+  await expect(phone.getText('Past questions by session')).toBeVisible();
+  await captureScreen(phone, 'course');
+  await captureRequestStates(phone, 'course', href, /^\/courses/);
+
+  await phone.page.goto(href);
+  await phone.pressControl('Pin to Home');
+  await phone.setIsOffline(true);
+  await captureScreen(phone, 'course-offline');
+});
+
+test('not found', async ({ phone }) => {
+  await phone.page.goto('/no-such-screen');
+  await expect(phone.getControl('Go to Home')).toBeVisible();
+  await captureScreen(phone, 'not-found');
+});

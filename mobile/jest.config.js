@@ -1,0 +1,37 @@
+const ES_MODULE_PACKAGES = [
+  'lucide-react-native',
+  '@native-html',
+  'stringify-entities',
+  'character-entities',
+];
+
+function createProject(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  const [babelTransformer, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  const transformer = [babelTransformer, { ...babelOptions, presets: ['babel-preset-expo'] }];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+    // expo-router's testing library installs Reanimated's mock, which lacks useReducedMotion.
+    moduleNameMapper: { '^react-native-reanimated/mock$': '<rootDir>/tests/support/reanimated.js' },
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('android', ['<rootDir>/tests/**/*.test.js?(x)']),
+    createProject('ios', [
+      '<rootDir>/tests/routes.test.jsx',
+      '<rootDir>/tests/services/*.test.js?(x)',
+    ]),
+  ],
+};

@@ -1,0 +1,3 @@
+export function AddToCollectionSheet() {
+  return null;
+}

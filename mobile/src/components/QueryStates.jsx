@@ -1,0 +1,39 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { isConnectionError } from '../lib/errors';
+import { getErrorText } from '../lib/errorText';
+import { Button, EmptyState, goBack, ScrollArea, SkeletonRows } from '../ui';
+
+/** Explains why content did not load, with a retry. `children` are further buttons. */
+export function ErrorState({ error, onRetry, children }) {
+  if (error.status === 404) {
+    return (
+      <EmptyState icon={SearchX} title="No longer available" message={getErrorText(error)}>
+        {children ?? <Button label="Go back" onPress={goBack} />}
+      </EmptyState>
+    );
+  }
+  const appearance = isConnectionError(error)
+    ? { icon: WifiOff, tone: 'warning', title: 'No connection' }
+    : { icon: CircleAlert, tone: 'error', title: "This didn't load" };
+  return (
+    <EmptyState {...appearance} message={getErrorText(error)}>
+      <Button label="Try again" onPress={onRetry} />
+      {children}
+    </EmptyState>
+  );
+}
+
+/** Fills a screen with a skeleton or an error until `query` has data, then `children(data)`. */
+export function QueryBoundary({ query, skeleton = <SkeletonRows />, children }) {
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  return (
+    <ScrollArea>
+      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton}
+    </ScrollArea>
+  );
+}

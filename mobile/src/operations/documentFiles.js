@@ -1,0 +1,3 @@
+export async function deleteDocumentFiles() {}
+
+export async function deleteTemporaryFiles() {}

@@ -1,0 +1,119 @@
+import { deleteDocumentFiles } from './documentFiles';
+import { clearEntitlements } from './entitlements';
+import { EXPORT_DIRECTORY } from './exportAccountData';
+import { isTransientError } from '../lib/errors';
+import { listPersistedStores } from '../stores/createStores';
+import { DRAFTS_DIRECTORY } from '../stores/drafts';
+
+const TOKEN_KEY = 'sessionToken';
+const SIGNED_OUT_TOKEN_KEY = 'signedOutToken';
+
+export function getRequestHeaders(stores) {
+  const { token } = stores.session.getState();
+  return {
+    'X-Installation-Id': stores.installation.getState().installationId,
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
+}
+
+/** Ignores a token that has no saved user: the iOS keychain outlives an uninstall. */
+export async function restoreSession({ services, stores }) {
+  const { user, updateSession } = stores.session.getState();
+  if (user) {
+    updateSession({ token: await services.secureStore.getItem(TOKEN_KEY) });
+  }
+}
+
+/** Handles a 401. The library, the drafts and downloaded keys stay. */
+export async function expireSession({ services, stores, queryClient }) {
+  const { token, updateSession } = stores.session.getState();
+  updateSession({ token: null, isSignInRequired: true });
+  if (token) {
+    await services.secureStore.deleteItem(TOKEN_KEY);
+    queryClient.invalidateQueries();
+  }
+}
+
+async function clearAccountData(dependencies) {
+  await dependencies.stores.drafts.eraseStore();
+  await dependencies.services.files.deleteDirectory(DRAFTS_DIRECTORY);
+  await dependencies.services.files.deleteDirectory(EXPORT_DIRECTORY);
+  await clearEntitlements(dependencies);
+}
+
+export async function signIn(dependencies, { email, code }) {
+  const { api, services, stores, queryClient } = dependencies;
+  const { token, user } = await api.verifySignInCode(email, code);
+  const previousUser = stores.session.getState().user;
+  const isAnotherUser = previousUser !== null && previousUser.id !== user.id;
+  if (isAnotherUser) {
+    await stores.session.eraseStore();
+    await clearAccountData(dependencies);
+  }
+
+  await services.secureStore.setItem(TOKEN_KEY, token);
+  const { faculty, level, updatePrefs } = stores.prefs.getState();
+  updatePrefs({ faculty: user.faculty ?? faculty, level: user.level ?? level });
+  stores.session.getState().updateSession({ token, user });
+  if (isAnotherUser) {
+    queryClient.resetQueries();
+  } else {
+    queryClient.invalidateQueries();
+  }
+  revokeSignedOutToken(dependencies);
+}
+
+/** `changes` always hold `faculty` and `level`. A guest's are saved on the device only. */
+export async function updateProfile({ api, stores }, changes) {
+  const { token, updateSession } = stores.session.getState();
+  if (token) {
+    updateSession({ user: await api.updateProfile(changes) });
+  }
+  stores.prefs.getState().updatePrefs({ faculty: changes.faculty, level: changes.level });
+}
+
+/** Revokes the token of the last sign-out. Offline, it stays queued for the next call. */
+export async function revokeSignedOutToken({ api, services }) {
+  const token = await services.secureStore.getItem(SIGNED_OUT_TOKEN_KEY);
+  if (token === null) {
+    return;
+  }
+  try {
+    await api.revokeToken(token);
+  } catch (error) {
+    if (isTransientError(error)) {
+      return;
+    }
+  }
+  await services.secureStore.deleteItem(SIGNED_OUT_TOKEN_KEY);
+}
+
+async function endSession(dependencies) {
+  const { services, stores, queryClient } = dependencies;
+  stores.session.getState().updateSession({ token: null });
+  await services.secureStore.deleteItem(TOKEN_KEY);
+  await clearAccountData(dependencies);
+  await stores.session.eraseStore();
+  queryClient.resetQueries();
+}
+
+/** Works offline, because a shared phone may change hands without data. */
+export async function signOut(dependencies) {
+  const { services, stores } = dependencies;
+  await services.secureStore.setItem(SIGNED_OUT_TOKEN_KEY, stores.session.getState().token);
+  await endSession(dependencies);
+  revokeSignedOutToken(dependencies);
+}
+
+export async function eraseDeviceData(dependencies) {
+  const { stores } = dependencies;
+  await endSession(dependencies);
+  await deleteDocumentFiles(dependencies);
+  const erasedStores = listPersistedStores(stores).filter((store) => store !== stores.installation);
+  await Promise.all(erasedStores.map((store) => store.eraseStore()));
+}
+
+export async function deleteAccount(dependencies) {
+  await dependencies.api.deleteAccount();
+  await eraseDeviceData(dependencies);
+}

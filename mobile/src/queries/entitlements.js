@@ -1,0 +1,3 @@
+export function useMaterialAnswerKey(material) {
+  return material.answerKey ?? null;
+}

@@ -1,0 +1,3 @@
+export function useUnreadCounts() {
+  return { requestCount: 0, uploadCount: 0 };
+}

@@ -1,0 +1,3 @@
+export function useLiveEvents() {
+  return null;
+}

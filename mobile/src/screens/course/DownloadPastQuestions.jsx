@@ -1,0 +1,3 @@
+export function DownloadPastQuestions() {
+  return null;
+}

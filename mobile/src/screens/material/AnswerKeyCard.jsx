@@ -1,0 +1,3 @@
+export function AnswerKeyCard() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function DownloadTile() {
+  return null;
+}
+
+export function DownloadStatus() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ModeratorActions() {
+  return null;
+}

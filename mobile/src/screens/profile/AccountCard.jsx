@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { useAppStore } from '../../context';
+import { selectHasCompleteAccount } from '../../stores/session';
+import { Avatar, Banner, Button, Card, layoutStyles, LinkButton, Row, Text } from '../../ui';
+
+/** `user` is null for a guest. */
+export function AccountCard({ user }) {
+  const hasCompleteAccount = useAppStore('session', selectHasCompleteAccount);
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={user?.displayName} size={56} />
+        <View style={layoutStyles.fill}>
+          <Text variant="heading">
+            {user ? (user.displayName ?? 'Almost there') : "You're a guest"}
+          </Text>
+          <Text variant="small">
+            {user?.email ?? 'Sign in to upload, ask for materials and unlock answer keys.'}
+          </Text>
+        </View>
+        {hasCompleteAccount && (
+          <LinkButton
+            label="Edit"
+            aria-label="Edit profile"
+            onPress={() => router.push('/profile/edit')}
+          />
+        )}
+      </Row>
+      {!hasCompleteAccount && (
+        <Button
+          label={user ? 'Finish signing up' : 'Sign in'}
+          onPress={() => router.push('/sign-in')}
+        />
+      )}
+      {user?.isSuspended && (
+        <Banner text="A moderator has paused posting from this account. You can still read. Contact support to appeal." />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export function ModerationRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PurchasesSection() {
+  return null;
+}

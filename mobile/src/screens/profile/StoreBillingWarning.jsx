@@ -1,0 +1,3 @@
+export function StoreBillingWarning() {
+  return null;
+}

@@ -1,0 +1,48 @@
+import { addEmptyOption, useCatalogueOptions } from '../../components/catalogueOptions';
+import { useCourseDropdown } from '../../components/useCourseDropdown';
+import { MATERIAL_TYPES } from '../../lib/materials';
+import { ChipRow, SelectChip } from '../../ui';
+
+/** `onChange` receives the filters that changed. */
+export function SearchFilters({ filters, onChange }) {
+  const { facultyOptions, departmentOptions, levelOptions } = useCatalogueOptions(filters.faculty);
+  const courseDropdown = useCourseDropdown({
+    filters: { faculty: filters.faculty, department: filters.department, level: filters.level },
+    emptyOptionLabel: 'All courses',
+  });
+  return (
+    <ChipRow>
+      <SelectChip
+        label="Faculty"
+        options={addEmptyOption('All faculties', facultyOptions)}
+        value={filters.faculty}
+        onChange={(faculty) => onChange({ faculty, department: null })}
+      />
+      <SelectChip
+        label="Level"
+        options={addEmptyOption('All levels', levelOptions)}
+        value={filters.level}
+        onChange={(level) => onChange({ level })}
+      />
+      <SelectChip
+        label="Department"
+        options={addEmptyOption('All departments', departmentOptions)}
+        value={filters.department}
+        onChange={(department) => onChange({ department })}
+      />
+      <SelectChip
+        {...courseDropdown}
+        label="Course"
+        value={filters.course}
+        valueLabel={filters.course}
+        onChange={(course) => onChange({ course })}
+      />
+      <SelectChip
+        label="Type"
+        options={addEmptyOption('All types', MATERIAL_TYPES)}
+        value={filters.type}
+        onChange={(type) => onChange({ type })}
+      />
+    </ChipRow>
+  );
+}

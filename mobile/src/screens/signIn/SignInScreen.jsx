@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { NameStep } from './NameStep';
+import { useAppStore, useCurrentUser } from '../../context';
+import { selectHasCompleteAccount } from '../../stores/session';
+import { goBack, goHome, Screen, StatusBarBackground } from '../../ui';
+
+function SignInSteps({ hasExpired }) {
+  const user = useCurrentUser();
+  const [email, setEmail] = useState('');
+  const [resendTime, setResendTime] = useState(null);
+  if (user) {
+    return !user.hasAcceptedTerms || !user.displayName ? <NameStep /> : null;
+  }
+  if (resendTime === null) {
+    return (
+      <EmailStep
+        email={email}
+        hasExpired={hasExpired}
+        onChangeEmail={setEmail}
+        onCodeSent={setResendTime}
+      />
+    );
+  }
+  return (
+    <CodeStep
+      email={email.trim()}
+      resendTime={resendTime}
+      onCodeSent={setResendTime}
+      onChangeEmail={() => setResendTime(null)}
+    />
+  );
+}
+
+/** The `reason` parameter is `welcome` (continue to Home), `expired` (a 401) or absent. */
+export function SignInScreen() {
+  const { reason } = useLocalSearchParams();
+  const hasCompleteAccount = useAppStore('session', selectHasCompleteAccount);
+  const updatePrefs = useAppStore('prefs', (state) => state.updatePrefs);
+
+  useEffect(() => {
+    if (!hasCompleteAccount) {
+      return;
+    }
+    updatePrefs({ hasSeenWelcome: true });
+    if (reason === 'welcome') {
+      goHome();
+    } else {
+      goBack();
+    }
+  }, [hasCompleteAccount, reason, updatePrefs]);
+
+  return (
+    <Screen statusBarStyle="light">
+      <StatusBarBackground />
+      <SignInSteps hasExpired={reason === 'expired'} />
+    </Screen>
+  );
+}

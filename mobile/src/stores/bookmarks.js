@@ -1,0 +1,10 @@
+import { createPersistedStore } from './createPersistedStore';
+
+export function createBookmarksStore(files) {
+  return createPersistedStore({
+    files,
+    name: 'bookmarks',
+    initialState: {},
+    createActions: () => ({}),
+  });
+}

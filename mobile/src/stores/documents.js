@@ -1,0 +1,25 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { createPersistedStore } from './createPersistedStore';
+import { getDocumentKey } from '../lib/documents';
+
+/** The details of each document that the library refers to, so that it displays offline. */
+export function createDocumentsStore(files) {
+  return createPersistedStore({
+    files,
+    name: 'documents',
+    initialState: { documentsByKey: {} },
+    createActions: (set) => ({
+      /** Merges, so that a list item does not remove the fields of a saved detail response. */
+      saveDocument: (document) =>
+        set((state) => {
+          const documentKey = getDocumentKey(document);
+          const previous = state.documentsByKey[documentKey];
+          const merged = replaceEqualDeep(previous, { ...previous, ...document });
+          return merged === previous
+            ? state
+            : { documentsByKey: { ...state.documentsByKey, [documentKey]: merged } };
+        }),
+    }),
+  });
+}

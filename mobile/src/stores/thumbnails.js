@@ -1,0 +1,16 @@
+import { createPersistedStore } from './createPersistedStore';
+
+/** The local path of each thumbnail that is stored for offline use. */
+export function createThumbnailsStore(files) {
+  return createPersistedStore({
+    files,
+    name: 'thumbnails',
+    initialState: { pathsByThumbnailKey: {} },
+    createActions: (set) => ({
+      addThumbnail: (thumbnailKey, localPath) =>
+        set((state) => ({
+          pathsByThumbnailKey: { ...state.pathsByThumbnailKey, [thumbnailKey]: localPath },
+        })),
+    }),
+  });
+}

@@ -1,0 +1,5 @@
+import { createStore } from 'zustand';
+
+export function createTransfersStore() {
+  return createStore(() => ({}));
+}
