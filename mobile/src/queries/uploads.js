@@ -1,0 +1,1 @@
+export const MY_UPLOADS_QUERY_KEY = ['myUploads'];
