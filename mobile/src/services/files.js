@@ -36,6 +36,23 @@ export const files = {
 
   writeText: async (path, text) => getWritableFile(path).write(text),
 
+  appendBytes: async (path, bytes) => getWritableFile(path).write(bytes, { append: true }),
+
+  /** Resolves with the size in bytes, or with null for a missing file. */
+  async getSize(path) {
+    const file = getFile(path);
+    return file.exists ? file.size : null;
+  },
+
+  getFreeBytes: async () => Paths.availableDiskSpace,
+
+  /** Copies the file at `uri`, from a picker or from `getUri`, and replaces any file at `path`. */
+  importFile: async (uri, path) => new File(uri).copy(getWritableFile(path), { overwrite: true }),
+
+  /** Replaces any file at `destinationPath`. */
+  moveFile: async (sourcePath, destinationPath) =>
+    getFile(sourcePath).move(getWritableFile(destinationPath), { overwrite: true }),
+
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
 
   deleteDirectory: async (path) => deleteIfPresent(new Directory(...resolvePath(path))),
