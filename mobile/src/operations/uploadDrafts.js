@@ -1,0 +1,96 @@
+import { DRAFTS_DIRECTORY } from '../stores/drafts';
+import { selectHasCompleteAccount } from '../stores/session';
+
+export const ATTACHMENTS_DIRECTORY = `${DRAFTS_DIRECTORY}/attachments`;
+
+const DRAFT_NAME_PREFIX = 'attachments:';
+const PENDING_CAPTURE_DRAFT_NAME = 'pendingCapture';
+const EMPTY_DRAFT = { attachments: [], lastAttempt: null };
+
+function getDraftName(target) {
+  return DRAFT_NAME_PREFIX + target.href;
+}
+
+/** Returns the `attachments` and `lastAttempt` of `target`. `useDraftForm` saves its fields. */
+export function selectUploadDraft({ draftsByName }, target) {
+  return draftsByName[getDraftName(target)] ?? EMPTY_DRAFT;
+}
+
+/** Returns the drafts that have attachments, each with its `target`. */
+export function selectUnsentDrafts({ draftsByName }) {
+  return Object.entries(draftsByName)
+    .filter(([name, draft]) => name.startsWith(DRAFT_NAME_PREFIX) && draft.attachments.length > 0)
+    .map(([, draft]) => draft);
+}
+
+export function getUploadDraft({ stores }, target) {
+  return selectUploadDraft(stores.drafts.getState(), target);
+}
+
+export function updateUploadDraft(dependencies, target, changes) {
+  const draft = { ...getUploadDraft(dependencies, target), ...changes, target };
+  dependencies.stores.drafts.getState().saveDraft(getDraftName(target), draft);
+}
+
+function listPaths(attachments) {
+  return attachments.flatMap(({ path, sourcePath }) => (sourcePath ? [path, sourcePath] : [path]));
+}
+
+/** Replaces the attachments of `target`, and deletes the files that it no longer refers to. */
+export async function saveAttachments(dependencies, target, attachments) {
+  const { services, stores } = dependencies;
+  const retainedPaths = listPaths(attachments);
+  const unusedPaths = listPaths(getUploadDraft(dependencies, target).attachments).filter(
+    (path) => !retainedPaths.includes(path),
+  );
+  if (attachments.length > 0) {
+    updateUploadDraft(dependencies, target, { attachments });
+  } else {
+    stores.drafts.getState().removeDraft(getDraftName(target));
+  }
+  await Promise.all(unusedPaths.map((path) => services.files.deleteFile(path)));
+}
+
+export function discardAttachments(dependencies, target) {
+  return saveAttachments(dependencies, target, []);
+}
+
+/** Returns the target whose photo picker is open, or was open when the process ended. */
+export function getPendingCaptureTarget({ stores }) {
+  return stores.drafts.getState().draftsByName[PENDING_CAPTURE_DRAFT_NAME] ?? null;
+}
+
+export function clearPendingCapture({ stores }) {
+  stores.drafts.getState().removeDraft(PENDING_CAPTURE_DRAFT_NAME);
+}
+
+/** Saves `target` while `openPicker` runs, because Android may kill the app meanwhile. */
+export async function trackPendingCapture(dependencies, target, openPicker) {
+  const { drafts } = dependencies.stores;
+  drafts.getState().saveDraft(PENDING_CAPTURE_DRAFT_NAME, target);
+  try {
+    await drafts.flushStore();
+    return await openPicker();
+  } finally {
+    clearPendingCapture(dependencies);
+  }
+}
+
+/**
+ * Runs at launch. Deletes the answer key files that a killed process left, except those of an
+ * interrupted capture. Resolves with that capture's target, or null.
+ */
+export async function restoreUploadDrafts(dependencies) {
+  const { services, stores } = dependencies;
+  const hasAccount = selectHasCompleteAccount(stores.session.getState());
+  const captureTarget = hasAccount ? getPendingCaptureTarget(dependencies) : null;
+  for (const { target } of selectUnsentDrafts(stores.drafts.getState())) {
+    if (target.kind === 'key' && target.href !== captureTarget?.href) {
+      await discardAttachments(dependencies, target);
+    }
+  }
+  if (captureTarget === null) {
+    await services.pickers.deleteTemporaryFiles();
+  }
+  return captureTarget;
+}
