@@ -54,5 +54,14 @@ module.exports = defineConfig([
     files: ['mobile/tests/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
-  { files: ['**/*.config.js', 'scripts/**', 'e2e/**'], languageOptions: { globals: globals.node } },
+  {
+    files: [
+      '**/*.config.js',
+      'mobile/baseConfig.js',
+      'mobile/benchmarks/**',
+      'scripts/**',
+      'e2e/**',
+    ],
+    languageOptions: { globals: globals.node },
+  },
 ]);
