@@ -3,6 +3,8 @@ import { createBrowserFetch, createBrowserNetwork, disconnectWhileOffline } from
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
 import { RichTextEditor } from './RichTextEditor';
+import { router } from 'expo-router';
+
 import { createApiClient } from '../../mobile/src/api/client';
 import { createFakeBilling } from '../fakes/billing';
 import { createFakeScreenCapture } from '../fakes/screenCapture';
@@ -29,6 +31,7 @@ export function createBrowserServices() {
     fetch: createBrowserFetch(network),
     files,
     network,
+    openDeepLink: async (href) => router.push(href),
     openSocket: (url) => new WebSocket(url),
     PdfView,
     pickers,

@@ -23,6 +23,7 @@ export function createFakeServices(overrides) {
     fetch: createFakeFetch(),
     files,
     network: createFakeNetwork(),
+    openDeepLink: async () => {},
     openSocket: createFakeSocketOpener(),
     PdfView: FakePdfView,
     pickers: createFakePickers({ files }),

@@ -19,6 +19,13 @@ async function fetchDocument(dependencies, { kind, id }) {
   return document;
 }
 
+export function getDocumentQueryOptions(dependencies, documentRef) {
+  return {
+    queryKey: getDocumentQueryKey(documentRef),
+    queryFn: () => fetchDocument(dependencies, documentRef),
+  };
+}
+
 export function useSavedDocument(documentRef) {
   return useAppStore('documents', (state) => state.documentsByKey[getDocumentKey(documentRef)]);
 }
@@ -30,9 +37,8 @@ export function useSavedDocument(documentRef) {
 export function useDocument(documentRef) {
   const dependencies = useDependencies();
   const savedDocument = useSavedDocument(documentRef);
-  const { data, error, isFetching, refetch } = useQuery({
-    queryKey: getDocumentQueryKey(documentRef),
-    queryFn: () => fetchDocument(dependencies, documentRef),
-  });
+  const { data, error, isFetching, refetch } = useQuery(
+    getDocumentQueryOptions(dependencies, documentRef),
+  );
   return { data: data ?? savedDocument, error, isFetching, refetch };
 }

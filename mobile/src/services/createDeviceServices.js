@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { unavailableBilling } from './billing';
+import { openDeepLink } from './deepLinks';
 import { files } from './files';
 import { createNetwork } from './network';
 import { PdfView } from './PdfView';
@@ -23,6 +24,7 @@ export function createDeviceServices() {
     fetch,
     files,
     network: createNetwork(),
+    openDeepLink,
     openSocket: (url) => new WebSocket(url),
     PdfView,
     pickers,

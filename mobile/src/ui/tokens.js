@@ -15,6 +15,7 @@ const lightColors = {
   border: '#E3E6F0',
   divider: '#EDEFF6',
   fieldBorder: '#CFD4E4',
+  paneDivider: '#12172B',
   scrim: 'rgba(18, 23, 43, 0.46)',
 
   heading: '#12172B',
@@ -46,6 +47,7 @@ const sepiaColors = {
   border: '#DECDA9',
   divider: '#E7D9BB',
   fieldBorder: '#C4AE83',
+  paneDivider: '#43341F',
   heading: '#43341F',
   body: '#43341F',
   muted: '#6B5636',
@@ -64,6 +66,7 @@ const darkColors = {
   border: '#2B3044',
   divider: '#23283A',
   fieldBorder: '#454C68',
+  paneDivider: '#454C68',
   scrim: 'rgba(0, 0, 0, 0.62)',
   heading: '#E6E8F2',
   body: '#E6E8F2',

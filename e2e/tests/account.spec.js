@@ -1,0 +1,46 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, test } from '../support/fixtures';
+
+test('a new student signs up and lands on Home', async ({ phone }) => {
+  await phone.page.goto('/');
+  await phone.pressControl('Sign in');
+
+  await phone.submitSignIn(`${crypto.randomUUID()}@example.com`);
+  await phone.enterText('Display name', 'Ngozi Eze');
+  await phone.pressControl(/^I accept the terms/, 'checkbox');
+  await phone.pressControl('Finish');
+
+  await expect(phone.getControl(/^Good \w+, Ngozi$/, 'heading')).toBeVisible();
+});
+
+test('sign-in returns to the action that it interrupted', async ({ phone, server }) => {
+  const { user } = await server.createAccount();
+  await phone.launchAsGuest();
+  await phone.pressControl('Create');
+  await phone.pressControl(/^Ask for a material/);
+
+  await phone.submitSignIn(user.email);
+
+  await expect(phone.page).toHaveURL('/requests/new');
+});
+
+test('a revoked token leads to sign-in at the next launch', async ({ phone, server }) => {
+  const account = await phone.launchSignedIn();
+  await phone.page.goto('about:blank');
+  await server.sendRequest('DELETE', '/me', { account });
+
+  await phone.page.goto('/');
+
+  await expect(phone.getText('You were signed out')).toBeVisible();
+});
+
+test("the data export holds the student's email", async ({ phone }) => {
+  const { user } = await phone.launchSignedIn();
+  await phone.pressControl('Profile');
+  const downloadEvent = phone.page.waitForEvent('download');
+
+  await phone.pressControl(/^Export my data/);
+
+  expect(await readFile(await (await downloadEvent).path(), 'utf8')).toContain(user.email);
+});

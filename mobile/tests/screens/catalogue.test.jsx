@@ -1,0 +1,243 @@
+import { screen } from 'expo-router/testing-library';
+
+import { buildCourse, buildMaterial, buildPage, buildUsage } from '../../../dev/fakes/fixtures';
+import { createFakeNetwork } from '../../../dev/fakes/network';
+import {
+  launchDependencies,
+  rejectWith,
+  relaunchDependencies,
+  stayPending,
+} from '../support/dependencies';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  selectOption,
+} from '../support/renderApp';
+
+const DOWNLOAD = {
+  ...buildMaterial({ id: 'material-9', title: 'Trees and heaps' }),
+  kind: 'material',
+};
+const OFFLINE_BANNER = /Searching your downloads only/;
+
+async function renderWithDownload(initialUrl, options) {
+  const dependencies = await launchDependencies(options);
+  dependencies.stores.documents.getState().saveDocument(DOWNLOAD);
+  dependencies.stores.downloads.getState().addDownload({ ...DOWNLOAD, downloadedAt: 0 });
+  return renderApp(initialUrl, { dependencies });
+}
+
+async function searchFor(text) {
+  await enterText('Search materials', text);
+  await advanceTime(300);
+  await advanceTime();
+}
+
+describe('Welcome', () => {
+  it('shows both names of the university', async () => {
+    await renderApp('/', { hasSeenWelcome: false });
+
+    expect(await screen.findByText('Zuma Valley University')).toBeVisible();
+    expect(screen.getByText('Formerly Federal University, Zuma')).toBeVisible();
+  });
+
+  it('filters Home by the chosen faculty and level', async () => {
+    const { api } = await renderApp('/', { hasSeenWelcome: false });
+
+    await pressControl('Start browsing');
+    await selectOption('Faculty', 'Science');
+    await selectOption('Level', '200 level');
+    await pressControl('Continue');
+
+    expect(api.listTrendingMaterials).toHaveBeenCalledWith(
+      expect.objectContaining({ faculty: 'faculty-1', level: 200 }),
+    );
+  });
+
+  it('reaches Home while the server does not answer', async () => {
+    const api = { getUniversity: stayPending, listFaculties: stayPending, getUsage: stayPending };
+    await renderApp('/', { hasSeenWelcome: false, api });
+
+    await pressControl('Start browsing');
+    await pressControl('Skip for now');
+
+    expect(screen.getByRole('heading', { name: 'Good evening' })).toBeVisible();
+  });
+});
+
+describe('Home', () => {
+  it('shows the remaining quota', async () => {
+    await renderApp('/');
+
+    expect(screen.getByText('11 of 15 free reads left')).toBeVisible();
+  });
+
+  it('tells a subscriber that there are no limits', async () => {
+    const usage = buildUsage({ remainingOpens: null, remainingDownloads: null });
+
+    await renderApp('/', { api: { getUsage: async () => usage } });
+
+    expect(screen.getByText('No daily limits')).toBeVisible();
+  });
+
+  it('lists a recent read with its last page', async () => {
+    const dependencies = await launchDependencies();
+    dependencies.stores.documents.getState().saveDocument(DOWNLOAD);
+    dependencies.stores.progress.getState().saveProgress(DOWNLOAD, 3);
+
+    await renderApp('/', { dependencies });
+
+    expect(screen.getByText('Past question · page 3 of 4')).toBeVisible();
+  });
+
+  it("shows the university's saved name after an offline launch", async () => {
+    const onlineLaunch = await renderApp('/');
+    screen.unmount();
+    const api = { getUniversity: rejectWith('network_error') };
+
+    await renderApp('/', { dependencies: await relaunchDependencies(onlineLaunch, { api }) });
+
+    expect(screen.getByText('Zuma Valley University')).toBeVisible();
+  });
+});
+
+describe('Search', () => {
+  it('sends one request for a word that is typed quickly', async () => {
+    const { api } = await renderApp('/search');
+    api.listMaterials.mockClear();
+
+    await enterText('Search materials', 'he');
+    await searchFor('heaps');
+
+    expect(api.listMaterials.mock.calls.map(([params]) => params.q)).toEqual(['heaps']);
+  });
+
+  it('shows matching downloads before the server answers', async () => {
+    await renderWithDownload('/search', { api: { listMaterials: stayPending } });
+
+    await enterText('Search materials', 'heaps');
+
+    expect(screen.getByText('CSC 201 · Trees and heaps')).toBeVisible();
+  });
+
+  it('searches only downloads in airplane mode', async () => {
+    const services = { network: createFakeNetwork({ isOnline: false }) };
+    const { api } = await renderWithDownload('/search', { services });
+
+    await searchFor('csc201');
+
+    expect(screen.getByText('CSC 201 · Trees and heaps')).toBeVisible();
+    expect(api.listMaterials).not.toHaveBeenCalled();
+  });
+
+  it('shows the offline banner when a phone that looks online gets no answer', async () => {
+    await renderApp('/search', { api: { listMaterials: rejectWith('timeout') } });
+
+    expect(screen.getByRole('alert', { name: OFFLINE_BANNER })).toBeVisible();
+  });
+
+  it('loads the results on a retry', async () => {
+    const { api } = await renderApp('/search', { api: { listMaterials: rejectWith('timeout') } });
+    api.listMaterials.mockResolvedValue(buildPage([buildMaterial()]));
+
+    await pressControl('Try again');
+
+    expect(screen.getByText('CSC 201 · Data Structures')).toBeVisible();
+  });
+
+  it('leads with the course that the query names', async () => {
+    const page = buildPage([buildMaterial()], { matchedCourse: buildCourse() });
+    await renderApp('/search', { api: { listMaterials: async () => page } });
+
+    await pressControl(/Everything for CSC 201/);
+
+    expect(screen).toHavePathname('/courses/course-1');
+  });
+
+  it('opens a match inside a material at its page', async () => {
+    const textMatch = { page: 3, snippet: 'a binary tree', highlights: [{ start: 2, end: 8 }] };
+    const page = buildPage([buildMaterial({ textMatch })]);
+    await renderApp('/search', { api: { listMaterials: async () => page } });
+
+    await pressControl(/Data Structures/);
+
+    expect(screen).toHavePathnameWithParams('/reader/material/material-1?page=3');
+  });
+});
+
+describe('the material screen', () => {
+  it('credits the uploader', async () => {
+    await renderApp('/materials/material-1');
+
+    expect(screen.getByText('Shared by Tunde Bakare')).toBeVisible();
+  });
+
+  it.each([
+    ['is unreachable', rejectWith('network_error')],
+    ['has removed it', rejectWith('material_not_found', 404)],
+  ])('shows a downloaded material when the server %s', async (_name, getMaterial) => {
+    await renderWithDownload('/materials/material-9', { api: { getMaterial } });
+
+    expect(screen.getByRole('heading', { name: 'Trees and heaps' })).toBeVisible();
+  });
+
+  it('says that an unknown material is not available', async () => {
+    await renderApp('/materials/unknown', {
+      api: { getMaterial: rejectWith('material_not_found', 404) },
+    });
+
+    expect(screen.getByRole('heading', { name: 'No longer available' })).toBeVisible();
+  });
+});
+
+describe('the course page', () => {
+  it('offers to ask for each missing recent session', async () => {
+    await renderApp('/courses/course-1');
+
+    const labels = screen
+      .getAllByRole('button', { name: /^Ask for/ })
+      .map(({ props }) => props.accessibilityLabel);
+
+    expect(labels).toEqual(
+      ['2025/2026', '2024/2025', '2022/2023', '2021/2022'].map(
+        (sessionYear) => `Ask for ${sessionYear}`,
+      ),
+    );
+  });
+
+  it('opens from Home offline once it is pinned', async () => {
+    const onlineLaunch = await renderApp('/courses/course-1');
+    await pressControl('Pin to Home');
+    screen.unmount();
+    const api = { getCourse: rejectWith('network_error') };
+    await renderApp('/', { dependencies: await relaunchDependencies(onlineLaunch, { api }) });
+
+    await pressControl(/CSC 201/);
+
+    expect(screen.getByText('Past questions by session')).toBeVisible();
+  });
+});
+
+describe('navigation', () => {
+  it('leads from an unknown link to Home', async () => {
+    await renderApp('/no-such-screen');
+
+    await pressControl('Go to Home');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('keeps the tab bar when a screen crashes', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+    await renderApp('/', {
+      api: { listTrendingMaterials: async () => buildPage([{ id: 'malformed' }]) },
+    });
+
+    consoleError.mockRestore();
+    expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+    expect(screen.getByRole('tab', { name: 'Library' })).toBeVisible();
+  });
+});
