@@ -1,3 +1,88 @@
-export function BillingControls() {
-  return null;
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { isOwnedPurchase } from './fakes/billing';
+import { SUBSCRIPTION_PRODUCT_ID } from '../mobile/src/lib/billing';
+import {
+  InlineMessage,
+  layoutStyles,
+  LinkButton,
+  Row,
+  Select,
+  Text,
+  Toggle,
+} from '../mobile/src/ui';
+
+const OUTCOME_OPTIONS = [
+  { value: 'success', label: 'Success' },
+  { value: 'pending', label: 'Pending' },
+  { value: 'cancelled', label: 'Cancelled' },
+  { value: 'error', label: 'Error' },
+];
+const ACTION_LABELS = { complete: 'Complete', expire: 'Expire', refund: 'Refund' };
+
+function PurchaseRow({ purchase, onChange }) {
+  const isSubscription = purchase.productId === SUBSCRIPTION_PRODUCT_ID;
+  const name = isSubscription ? 'Plus' : `Key ${purchase.productId.slice(-4)}`;
+  const activeActions = isSubscription ? ['expire', 'refund'] : ['refund'];
+  const actions = purchase.state === 'pending' ? ['complete', 'refund'] : activeActions;
+  return (
+    <Row gap="md">
+      <Text variant="small" style={layoutStyles.fill}>
+        {`${name} · ${purchase.state}`}
+      </Text>
+      {actions.map((action) => (
+        <LinkButton
+          key={action}
+          label={ACTION_LABELS[action]}
+          aria-label={`${ACTION_LABELS[action]} ${name}`}
+          onPress={() => onChange(purchase, action)}
+        />
+      ))}
+    </Row>
+  );
 }
+
+/** As with a real store, the app sees a change at its next launch or return to the foreground. */
+export function BillingControls({ services }) {
+  const { stateStore, loadState, updateState, changePurchase } = services.billing.controls;
+  const { outcome, isAvailable, hasKeyProducts, purchases } = useStore(stateStore);
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  useEffect(() => {
+    loadState();
+  }, [loadState]);
+
+  function submitChange(purchase, action) {
+    setErrorMessage(null);
+    changePurchase(purchase, action).catch((error) => setErrorMessage(error.message));
+  }
+
+  return (
+    <ScrollView style={styles.container}>
+      <Select
+        label="Next purchase"
+        options={OUTCOME_OPTIONS}
+        value={outcome}
+        onChange={(value) => updateState({ outcome: value })}
+      />
+      <Toggle
+        label="Store available"
+        isChecked={isAvailable}
+        onChange={(value) => updateState({ isAvailable: value })}
+      />
+      <Toggle
+        label="Store has key products"
+        isChecked={hasKeyProducts}
+        onChange={(value) => updateState({ hasKeyProducts: value })}
+      />
+      <InlineMessage text={errorMessage} />
+      {purchases.filter(isOwnedPurchase).map((purchase) => (
+        <PurchaseRow key={purchase.id} purchase={purchase} onChange={submitChange} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ container: { maxHeight: 320 } });

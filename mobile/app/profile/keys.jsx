@@ -1,0 +1,1 @@
+export { OwnedKeysScreen as default } from '../../src/screens/profile/OwnedKeysScreen';

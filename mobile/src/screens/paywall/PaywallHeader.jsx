@@ -1,0 +1,52 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { formatCount, joinDetails } from '../../lib/format';
+import { goBack, GradientHeader, IconButton, IconTile, spacing, Text } from '../../ui';
+
+const MIN_WINDOW_HEIGHT_FOR_ICON = 720;
+
+function describeHeader(answerKey) {
+  if (!answerKey) {
+    return {
+      tileProps: { icon: Sparkles },
+      title: 'Study without limits',
+      subtitle: 'One subscription for every course you take',
+    };
+  }
+  const { course, sessionYear } = answerKey.material;
+  return {
+    tileProps: { icon: KeyRound, tone: 'officialKey' },
+    title: 'See how it was marked',
+    subtitle: joinDetails(
+      `Official key for ${course.code}, ${sessionYear}`,
+      formatCount(answerKey.pageCount, 'page'),
+    ),
+  };
+}
+
+export function PaywallHeader({ answerKey }) {
+  const { tileProps, title, subtitle } = describeHeader(answerKey);
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  return (
+    <GradientHeader overlap={32} style={styles.header}>
+      <IconButton icon={X} label="Close" color="onGradient" onPress={goBack} style={styles.close} />
+      {hasIcon && <IconTile {...tileProps} size={52} />}
+      <View>
+        <Text variant="greeting" color="onGradient" role="heading">
+          {title}
+        </Text>
+        <Text variant="small" color="onGradientMuted">
+          {subtitle}
+        </Text>
+      </View>
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingTop: spacing.xs },
+  close: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+});

@@ -1,0 +1,5 @@
+import { DocumentRow } from '../../components/DocumentRow';
+
+export function OwnedKeyRow({ entitlement: { answerKey, material } }) {
+  return <DocumentRow document={{ ...answerKey, kind: 'key', material }} />;
+}
