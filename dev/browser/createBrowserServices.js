@@ -21,14 +21,15 @@ async function shareJsonFile(uri) {
 
 export function createBrowserServices() {
   const network = createBrowserNetwork();
+  const fetch = createBrowserFetch(network);
   // The end-to-end tests set the address at run time, so that one bundle serves any API port.
   const apiUrl = localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
   return {
     apiUrl,
-    billing: createFakeBilling({ apiUrl, files }),
+    billing: createFakeBilling({ apiUrl, files, fetch }),
     createApiClient: (options) => disconnectWhileOffline(createApiClient(options), network),
     createUuid: () => crypto.randomUUID(),
-    fetch: createBrowserFetch(network),
+    fetch,
     files,
     network,
     openDeepLink: async (href) => router.push(href),

@@ -13,7 +13,12 @@ export function DocumentRow({ document, ...rowProps }) {
     <ListRow
       leading={<Thumbnail document={document} />}
       title={title}
-      subtitle={joinDetails(kindLabel, sessionYear, formatCount(document.pageCount, 'page'))}
+      subtitle={joinDetails(
+        kindLabel,
+        document.authorName,
+        sessionYear,
+        formatCount(document.pageCount, 'page'),
+      )}
       onPress={() => router.push(getReaderHref(document))}
       {...rowProps}
     />

@@ -7,10 +7,15 @@ import { getErrorText } from '../lib/errorText';
 import { Button, EmptyState, goBack, ScrollArea, SkeletonRows } from '../ui';
 
 /** Explains why content did not load, with a retry. `children` are further buttons. */
-export function ErrorState({ error, onRetry, children }) {
+export function ErrorState({ error, onRetry, isCompact, children }) {
   if (error.status === 404) {
     return (
-      <EmptyState icon={SearchX} title="No longer available" message={getErrorText(error)}>
+      <EmptyState
+        icon={SearchX}
+        isCompact={isCompact}
+        title="No longer available"
+        message={getErrorText(error)}
+      >
         {children ?? <Button label="Go back" onPress={goBack} />}
       </EmptyState>
     );
@@ -19,7 +24,7 @@ export function ErrorState({ error, onRetry, children }) {
     ? { icon: WifiOff, tone: 'warning', title: 'No connection' }
     : { icon: CircleAlert, tone: 'error', title: "This didn't load" };
   return (
-    <EmptyState {...appearance} message={getErrorText(error)}>
+    <EmptyState {...appearance} isCompact={isCompact} message={getErrorText(error)}>
       <Button label="Try again" onPress={onRetry} />
       {children}
     </EmptyState>
