@@ -1,3 +1,76 @@
-export function DownloadPastQuestions() {
-  return null;
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+
+import { DownloadLimitSheet } from '../../components/LimitPrompt';
+import { TransferProgress } from '../../components/TransferProgress';
+import { useAppStore, useDependencies } from '../../context';
+import { getDocumentKey, sumSizeBytes } from '../../lib/documents';
+import { getErrorText } from '../../lib/errorText';
+import { formatBytes, formatCount, joinDetails } from '../../lib/format';
+import { cancelDownload, downloadDocuments } from '../../operations/downloads';
+import { isLimitError } from '../../operations/quota';
+import { Banner, Button, InlineMessage } from '../../ui';
+
+export function DownloadPastQuestions({ course }) {
+  const dependencies = useDependencies();
+  const downloadsByKey = useAppStore('downloads', (state) => state.downloadsByKey);
+  const tasksByKey = useAppStore('transfers', (state) => state.tasksByKey);
+  const [stoppedDocument, setStoppedDocument] = useState(null);
+
+  const pastQuestions = course.materials
+    .filter(({ type, status }) => type === 'past_question' && status === 'approved')
+    .map((material) => ({ ...material, kind: 'material' }));
+  const remaining = pastQuestions.filter(
+    (document) => !(getDocumentKey(document) in downloadsByKey),
+  );
+  const runningTask = remaining
+    .map((document) => tasksByKey[getDocumentKey(document)])
+    .find((task) => task?.error === null);
+  const error = stoppedDocument && tasksByKey[getDocumentKey(stoppedDocument)]?.error;
+
+  if (pastQuestions.length === 0) {
+    return null;
+  }
+  if (remaining.length === 0) {
+    return <Banner tone="success" text="Every past question for this course is on your phone." />;
+  }
+  if (runningTask) {
+    const { document } = runningTask;
+    return (
+      <>
+        <TransferProgress
+          label={joinDetails(document.sessionYear, `${remaining.length} to go`)}
+          document={document}
+        />
+        <Button
+          label="Stop downloading"
+          variant="outlined"
+          onPress={() => cancelDownload(dependencies, document)}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        label={joinDetails(
+          `Download ${formatCount(remaining.length, 'past question')}`,
+          formatBytes(sumSizeBytes(remaining)),
+        )}
+        icon={Download}
+        size="large"
+        onPress={async () => setStoppedDocument(await downloadDocuments(dependencies, remaining))}
+      />
+      {isLimitError(error) ? (
+        <DownloadLimitSheet
+          onClose={() => {
+            cancelDownload(dependencies, stoppedDocument);
+            setStoppedDocument(null);
+          }}
+        />
+      ) : (
+        <InlineMessage text={getErrorText(error)} />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { SplitReaderScreen as default } from '../src/screens/reader/SplitReaderScreen';

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+
+import { useUsage } from '../queries/usage';
+import { Button, EmptyState, Sheet, Text } from '../ui';
+
+const LIMIT_MESSAGE =
+  'More at midnight. Your downloads still open offline. Pastwise Plus has no daily limits and includes every official key.';
+const OFFER_LABEL = 'Get Pastwise Plus';
+
+function formatLimitTitle(limit, noun) {
+  return `You've used today's ${limit ? `${limit} ` : ''}free ${noun}`;
+}
+
+function openPaywall() {
+  router.push('/paywall?option=subscription');
+}
+
+/** Replaces a material that the daily limit refused. */
+export function OpenLimitPrompt({ isCompact }) {
+  const title = formatLimitTitle(useUsage().data?.openLimit, 'reads');
+  return (
+    <EmptyState icon={Hourglass} title={title} message={LIMIT_MESSAGE} isCompact={isCompact}>
+      <Button label={OFFER_LABEL} onPress={openPaywall} />
+    </EmptyState>
+  );
+}
+
+export function DownloadLimitSheet({ onClose }) {
+  return (
+    <Sheet
+      title={formatLimitTitle(useUsage().data?.downloadLimit, 'downloads')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={OFFER_LABEL}
+            onPress={() => {
+              onClose();
+              openPaywall();
+            }}
+          />
+          <Button label="Not now" variant="text" onPress={onClose} />
+        </>
+      }
+    >
+      <Text>{LIMIT_MESSAGE}</Text>
+    </Sheet>
+  );
+}

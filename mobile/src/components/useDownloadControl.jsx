@@ -1,0 +1,99 @@
+import { useState } from 'react';
+
+import { useDependencies } from '../context';
+import { DownloadLimitSheet } from './LimitPrompt';
+import { describeDocument, isPublicDocument } from '../lib/documents';
+import { getErrorText } from '../lib/errorText';
+import { cancelDownload, downloadDocument, removeDownload } from '../operations/downloads';
+import { isLimitError } from '../operations/quota';
+import { useIsDownloaded } from '../queries/downloadedDocuments';
+import { useIsSubscriber } from '../queries/entitlements';
+import { useDownloadTask } from '../queries/transfers';
+import { useOperation } from '../queries/useOperation';
+import { ConfirmSheet } from '../ui';
+
+export function RemoveDownloadSheet({ document, onClose }) {
+  const removal = useOperation(removeDownload, { onSuccess: onClose });
+  return (
+    <ConfirmSheet
+      title="Remove this download?"
+      message={`You'll need a connection to read ${describeDocument(document).title} again. Your notes, bookmarks and last page stay.`}
+      confirmLabel="Remove"
+      isBusy={removal.isPending}
+      errorText={getErrorText(removal.error)}
+      onConfirm={() => removal.mutate(document)}
+      onClose={onClose}
+    />
+  );
+}
+
+function getDownloadStatus(task, isDownloaded, isAllowed) {
+  if (task?.error === null) {
+    return 'running';
+  }
+  if (isDownloaded) {
+    return 'complete';
+  }
+  return isAllowed ? 'available' : 'unavailable';
+}
+
+/**
+ * The behaviour of a control that starts, cancels or removes a download. `status` is `unavailable`,
+ * `available`, `running` or `complete`, and the control renders `sheet`. With `hasInlineError`,
+ * the only failure that opens a sheet is the daily limit.
+ */
+export function useDownloadControl(document, { hasInlineError = false } = {}) {
+  const dependencies = useDependencies();
+  const task = useDownloadTask(document);
+  const isSubscriber = useIsSubscriber();
+  const isAllowed = document.kind === 'key' ? isSubscriber : isPublicDocument(document);
+  const status = getDownloadStatus(task, useIsDownloaded(document), isAllowed);
+  const [sheetName, setSheetName] = useState(null);
+
+  async function startDownload() {
+    setSheetName(null);
+    if (!(await downloadDocument(dependencies, document))) {
+      setSheetName('failure');
+    }
+  }
+
+  function dismissTask() {
+    setSheetName(null);
+    cancelDownload(dependencies, document);
+  }
+
+  function renderSheet() {
+    if (sheetName === 'removal') {
+      return <RemoveDownloadSheet document={document} onClose={() => setSheetName(null)} />;
+    }
+    if (sheetName !== 'failure' || !task?.error) {
+      return null;
+    }
+    if (isLimitError(task.error)) {
+      return <DownloadLimitSheet onClose={dismissTask} />;
+    }
+    return hasInlineError ? null : (
+      <ConfirmSheet
+        title="This didn't download"
+        message={getErrorText(task.error)}
+        confirmLabel="Try again"
+        confirmVariant="primary"
+        onConfirm={startDownload}
+        onClose={dismissTask}
+      />
+    );
+  }
+
+  const handlersByStatus = {
+    available: startDownload,
+    running: dismissTask,
+    complete: () => setSheetName('removal'),
+  };
+  return {
+    status,
+    task,
+    startDownload,
+    handlePress: handlersByStatus[status],
+    sheet: renderSheet(),
+  };
+}

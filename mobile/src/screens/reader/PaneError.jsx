@@ -1,0 +1,48 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { OpenLimitPrompt } from '../../components/LimitPrompt';
+import { ErrorState } from '../../components/QueryStates';
+import { UnlockPrompt } from '../../components/UnlockPrompt';
+import { isConnectionError } from '../../lib/errors';
+import { isLimitError } from '../../operations/quota';
+import { Button, EmptyState, spacing } from '../../ui';
+
+/** Scrolls a message that is taller than its pane. */
+export function PaneMessage({ children }) {
+  return <ScrollView contentContainerStyle={styles.message}>{children}</ScrollView>;
+}
+
+function ErrorContent({ documentRef, error, isCompact, onRetry }) {
+  if (isLimitError(error)) {
+    return <OpenLimitPrompt isCompact={isCompact} />;
+  }
+  if (documentRef.kind === 'key' && isConnectionError(error)) {
+    return (
+      <EmptyState
+        icon={KeyRound}
+        tone="officialKey"
+        title="You own this key. Connect to read it"
+        message="It opens as soon as you have data or Wi-Fi."
+        isCompact={isCompact}
+      >
+        <Button label="Try again" onPress={onRetry} />
+      </EmptyState>
+    );
+  }
+  return <ErrorState error={error} isCompact={isCompact} onRetry={onRetry} />;
+}
+
+export function PaneError(props) {
+  const { documentRef, error } = props;
+  if (error.code === 'answer_key_locked') {
+    return <UnlockPrompt answerKeyId={documentRef.id} />;
+  }
+  return (
+    <PaneMessage>
+      <ErrorContent {...props} />
+    </PaneMessage>
+  );
+}
+
+const styles = StyleSheet.create({ message: { flexGrow: 1, padding: spacing.md } });
