@@ -1,0 +1,1 @@
+export { EditSubmissionScreen as default } from '../../../src/screens/moderation/EditSubmissionScreen';

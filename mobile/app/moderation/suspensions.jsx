@@ -1,0 +1,1 @@
+export { SuspendedUsersScreen as default } from '../../src/screens/moderation/SuspendedUsersScreen';

@@ -1,0 +1,34 @@
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+
+import { AccountGate, OnlineGate } from '../../components/Gates';
+import { RestrictedUserList } from '../../components/RestrictedUserList';
+import { formatDate } from '../../lib/dates';
+import { useBlockedUsers, useUnblockUser } from '../../queries/blocks';
+import { EmptyState, Screen, TopBar } from '../../ui';
+
+export function BlockedUsersScreen() {
+  const query = useBlockedUsers();
+  const unblock = useUnblockUser();
+  return (
+    <Screen>
+      <TopBar title="Blocked students" />
+      <AccountGate message="Sign in to see the students you blocked.">
+        <OnlineGate message="Connect to see the students you blocked.">
+          <RestrictedUserList
+            query={query}
+            mutation={unblock}
+            actionLabel="Unblock"
+            getSubtitle={({ createdAt }) => `Blocked ${formatDate(createdAt)}`}
+            emptyState={
+              <EmptyState
+                icon={UserRoundCheck}
+                title="Nobody is blocked"
+                message="To stop seeing someone's requests and replies, open the menu beside their name in Community."
+              />
+            }
+          />
+        </OnlineGate>
+      </AccountGate>
+    </Screen>
+  );
+}
