@@ -6,6 +6,8 @@ export const DEFAULT_UPLOAD_FIELDS = {
   sessionYear: '2010/2011',
 };
 
+export const PREFILLED_UPLOAD_HREF = `/uploads/new?${new URLSearchParams(DEFAULT_UPLOAD_FIELDS)}`;
+
 /** Returns the page and its content stream, which is the object after `objectNumber`. */
 function buildPageObjects(objectNumber, text) {
   const content = `BT /F1 24 Tf 60 760 Td <${Buffer.from(text, 'latin1').toString('hex')}> Tj ET`;

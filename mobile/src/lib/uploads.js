@@ -1,4 +1,5 @@
 import { AppError } from './errors';
+import { formatBytes, formatCount, joinDetails } from './format';
 import { buildHref } from './routes';
 
 /**
@@ -58,6 +59,16 @@ export function getResendHref(upload) {
 
 export function sumSizeBytes(attachments) {
   return attachments.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
+}
+
+export function hasPdf(attachments) {
+  return attachments.some(({ mediaType }) => mediaType === PDF_MEDIA_TYPE);
+}
+
+/** Formats as "PDF · 1.2 MB" or "3 photos · 640 KB". */
+export function describeAttachments(attachments) {
+  const contentLabel = hasPdf(attachments) ? 'PDF' : formatCount(attachments.length, 'photo');
+  return joinDetails(contentLabel, formatBytes(sumSizeBytes(attachments)));
 }
 
 export function checkUploadSize(sizeBytes) {

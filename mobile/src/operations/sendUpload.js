@@ -1,5 +1,6 @@
 import { discardAttachments, getUploadDraft, updateUploadDraft } from './uploadDrafts';
 import { REQUEST_TIMEOUT_MS } from '../api/client';
+import { throwIfAborted } from '../lib/cancellation';
 import { AppError } from '../lib/errors';
 import { checkUploadSize, sumSizeBytes } from '../lib/uploads';
 
@@ -28,6 +29,7 @@ async function createFilePart({ services }, attachment) {
 
 /** Rejects with `timeout` when the body makes no progress, or the response is overdue. */
 async function postWithTimeout(postForm, { signal, onProgress, ...request }) {
+  throwIfAborted(signal);
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
@@ -40,9 +42,6 @@ async function postWithTimeout(postForm, { signal, onProgress, ...request }) {
   }
 
   signal.addEventListener('abort', abortRequest);
-  if (signal.aborted) {
-    abortRequest();
-  }
   try {
     return await postForm({ ...request, signal: controller.signal, onProgress: handleProgress });
   } catch (cause) {

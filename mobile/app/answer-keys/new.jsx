@@ -1,0 +1,1 @@
+export { AnswerKeyUploadScreen as default } from '../../src/screens/upload/AnswerKeyUploadScreen';

@@ -1,0 +1,1 @@
+export { SolutionUploadScreen as default } from '../../src/screens/upload/SolutionUploadScreen';

@@ -1,0 +1,1 @@
+export { MyUploadsScreen as default } from '../../src/screens/upload/MyUploadsScreen';

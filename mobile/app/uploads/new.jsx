@@ -1,0 +1,1 @@
+export { MaterialUploadScreen as default } from '../../src/screens/upload/MaterialUploadScreen';
