@@ -1,0 +1,26 @@
+import { LinkBadge } from '../../components/LinkBadge';
+import { useAppStore, useDependencies } from '../../context';
+import { describeDocument } from '../../lib/documents';
+import { joinDetails } from '../../lib/format';
+import { getReaderHref } from '../../lib/routes';
+
+/** Returns the saved document that `note` links to, or undefined. */
+export function useLinkedDocument(note) {
+  return useAppStore('documents', (state) => state.documentsByKey[note.documentKey]);
+}
+
+/** Opens the reader at the note's page. It renders nothing for a note without a link. */
+export function NoteLink({ note, style }) {
+  const { openDeepLink } = useDependencies().services;
+  const document = useLinkedDocument(note);
+  if (!document) {
+    return null;
+  }
+  return (
+    <LinkBadge
+      label={joinDetails(describeDocument(document).course.code, note.page && `page ${note.page}`)}
+      onPress={() => openDeepLink(getReaderHref(document, note.page))}
+      style={style}
+    />
+  );
+}
