@@ -9,6 +9,7 @@ from sqlalchemy.orm import selectinload, with_expression
 
 from pastwise.accounts.models import User
 from pastwise.catalogue.models import (
+    MATERIAL_SORT_KEY,
     AnswerKey,
     Course,
     Faculty,
@@ -62,7 +63,7 @@ async def get_course_detail(db_session: AsyncSession, course_id: uuid.UUID) -> C
     materials = await db_session.scalars(
         select(Material)
         .where(Material.course_id == course_id, is_approved(Material))
-        .order_by(Material.session_year.desc(), Material.id.desc())
+        .order_by(*(column.desc() for column in MATERIAL_SORT_KEY))
     )
     solutions = await db_session.scalars(
         select(Solution)

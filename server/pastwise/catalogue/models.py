@@ -30,6 +30,7 @@ from pastwise.storage.models import Document
 
 ANSWER_KEY_PRODUCT_PREFIX = "key_"
 LEVELS = (100, 200, 300, 400, 500, 600, 700)
+MATERIAL_SORT_COLUMNS = ["session_year", "is_past_question", "id"]
 SEARCH_COLUMNS = ["status", "type", "document_id"]
 
 
@@ -189,14 +190,18 @@ class Material(Submission):
         *create_submission_constraints("materials"),
         CheckConstraint("is_session_year(session_year)", name="session_year"),
         # The included columns let search and counts use index-only scans.
-        Index(None, "course_id", "session_year", "id", postgresql_include=SEARCH_COLUMNS),
-        Index(None, "session_year", "id", postgresql_include=["course_id", *SEARCH_COLUMNS]),
+        Index(None, "course_id", *MATERIAL_SORT_COLUMNS, postgresql_include=SEARCH_COLUMNS),
+        Index(None, *MATERIAL_SORT_COLUMNS, postgresql_include=["course_id", *SEARCH_COLUMNS]),
         Index(None, "created_at"),
         Index(None, "title_vector", postgresql_using="gin"),
     )
 
     course_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("courses.id"))
     type: Mapped[MaterialType] = mapped_column(create_enum_type(MaterialType, "type"))
+    # A sort key: within a session, past questions come first.
+    is_past_question: Mapped[bool] = mapped_column(
+        Computed("type = 'past_question'", persisted=True), deferred=True
+    )
     session_year: Mapped[str]
     title: Mapped[str]
     title_vector: Mapped[str] = mapped_column(
@@ -208,6 +213,10 @@ class Material(Submission):
     if TYPE_CHECKING:
         # Mapped below, once AnswerKey is defined.
         has_answer_key: Mapped[bool]
+
+
+# Materials are listed in descending order of this key.
+MATERIAL_SORT_KEY = (Material.session_year, Material.is_past_question, Material.id)
 
 
 class AnswerKey(Submission):

@@ -2,6 +2,8 @@ import uuid
 
 import pytest
 
+from pastwise.core.clock import get_current_time
+
 
 def get_ids(items):
     return [uuid.UUID(item["id"]) for item in items]
@@ -76,6 +78,15 @@ async def test_material_includes_its_answer_key_and_not_the_replacement(client, 
     assert body["hasAnswerKey"] is True
     assert body["answerKey"]["productId"] == answer_key.product_id
     assert body["answerKey"]["priceNaira"] == 700
+
+
+async def test_suspended_uploader_is_credited_as_former_student(client, factory):
+    author = await factory.create_user(suspended_at=get_current_time())
+    material = await factory.create_material(author=author)
+
+    response = await client.get(f"/materials/{material.id}")
+
+    assert response.json()["uploaderName"] == "Former student"
 
 
 async def test_material_omits_a_pending_answer_key(client, factory):

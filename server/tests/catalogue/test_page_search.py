@@ -24,7 +24,7 @@ async def test_match_has_its_page_number_and_highlights(create_paper, get_text_m
 
     assert text_match["page"] == 2
     assert "Draw two binary trees with seven nodes" in text_match["snippet"]
-    assert get_highlighted_words(text_match) == ["binary", "trees"]
+    assert get_highlighted_words(text_match) == ["binary trees"]
 
 
 async def test_snippet_is_one_line_with_offsets_in_code_points(create_paper, get_text_match):
@@ -55,7 +55,16 @@ async def test_snippet_is_short_when_the_page_has_long_punctuation(create_paper,
 
     text_match = await get_text_match("entropy")
 
-    assert len(text_match["snippet"]) <= 160
+    assert len(text_match["snippet"]) <= 86
+    assert get_highlighted_words(text_match) == ["entropy"]
+
+
+async def test_snippet_has_an_ellipsis_at_each_cut(create_paper, get_text_match):
+    await create_paper(f"{'first ' * 40}entropy{' second' * 40}")
+
+    text_match = await get_text_match("entropy")
+
+    assert text_match["snippet"] == f"…{'first ' * 4}entropy{' second' * 7}…"
     assert get_highlighted_words(text_match) == ["entropy"]
 
 

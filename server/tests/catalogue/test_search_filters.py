@@ -97,8 +97,8 @@ async def test_punctuation_returns_an_empty_list(create_paper, fetch_all_items, 
         {"faculty": "science"},
         {"cursor": "é"},
         {"cursor": encode_cursor(True, "\x00")},
-        {"cursor": encode_cursor(7, 10**30, "2023/2024", "0" * 32)},
-        {"cursor": encode_cursor(7, 0, "\x00", "0" * 32)},
+        {"cursor": encode_cursor(7, 10**30, "2023/2024", True, "0" * 32)},
+        {"cursor": encode_cursor(7, 0, "\x00", True, "0" * 32)},
     ],
 )
 async def test_invalid_parameter_returns_422(client, path, parameters):

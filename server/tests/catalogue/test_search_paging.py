@@ -49,6 +49,16 @@ async def test_paging_continues_across_hint_scores(create_papers, search_ids):
     assert await search_ids("csc 201 notes") == note_ids + other_ids
 
 
+async def test_past_questions_precede_other_types_of_their_session(factory, search_ids):
+    notes = [await factory.create_material(type="note") for _ in range(5)]
+    for _ in range(PAGE_SIZE + 1):
+        await factory.create_material()
+
+    material_ids = await search_ids("csc 201")
+
+    assert material_ids[PAGE_SIZE + 1 :] == sorted((note.id for note in notes), reverse=True)
+
+
 async def test_material_added_between_pages_does_not_repeat_a_row(client, factory, create_papers):
     expected_ids = await create_papers(PAGE_SIZE + 1)
     cursor = (await client.get("/materials")).json()["nextCursor"]

@@ -9,7 +9,7 @@ from pydantic import Field
 from sqlalchemy import ColumnElement, Integer, Select, case, cast, literal_column, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pastwise.catalogue.models import Material
+from pastwise.catalogue.models import MATERIAL_SORT_KEY, Material
 from pastwise.catalogue.search.filters import Condition
 from pastwise.catalogue.search.query_parser import ParsedQuery
 from pastwise.catalogue.search.query_resolver import ResolvedQuery
@@ -25,7 +25,8 @@ SESSION_SCORES = (2, 1)
 # The number of leading materials whose pages are tested before the GIN index is used.
 PROBE_MATERIAL_COUNT = 300
 
-CandidateSelect = Select[int, str, uuid.UUID, uuid.UUID]
+# The columns are the sort key, followed by the document id.
+CandidateSelect = Select[int, str, bool, uuid.UUID, uuid.UUID]
 
 
 class Position(NamedTuple):
@@ -34,6 +35,7 @@ class Position(NamedTuple):
     tier_rank: TierRank
     hint_score: Annotated[int, Field(ge=0, le=TYPE_SCORE + max(SESSION_SCORES))]
     session_year: InputText
+    is_past_question: bool
     material_id: uuid.UUID
 
 
@@ -55,10 +57,8 @@ def build_hint_score(query: ParsedQuery) -> ColumnElement[int]:
 
 
 def sort_candidates(candidates: CandidateSelect) -> CandidateSelect:
-    columns = candidates.selected_columns
-    return candidates.order_by(
-        columns.hint_score.desc(), columns.session_year.desc(), columns.id.desc()
-    )
+    *sort_key, _document_id = candidates.selected_columns
+    return candidates.order_by(*(column.desc() for column in sort_key))
 
 
 def filter_by_pages(
@@ -108,8 +108,12 @@ async def fetch_tier_hits(
         if len(rows) == limit:
             break
     return [
-        Hit(Position(tier.rank, hint_score, session_year, material_id), document_id, tier)
-        for hint_score, session_year, material_id, document_id in rows
+        Hit(
+            Position(tier.rank, score, session_year, is_past_question, material_id),
+            document_id,
+            tier,
+        )
+        for score, session_year, is_past_question, material_id, document_id in rows
     ]
 
 
@@ -118,10 +122,10 @@ def select_candidates(
 ) -> CandidateSelect:
     hint_score = build_hint_score(query)
     candidates = select(
-        hint_score.label("hint_score"), Material.session_year, Material.id, Material.document_id
+        hint_score.label("hint_score"), *MATERIAL_SORT_KEY, Material.document_id
     ).where(*filters)
     if start and tier.rank == start.tier_rank:
-        return candidates.where(tuple_(hint_score, Material.session_year, Material.id) < start[1:])
+        return candidates.where(tuple_(hint_score, *MATERIAL_SORT_KEY) < start[1:])
     return candidates
 
 

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.catalogue.schemas import Highlight, TextMatch
 from pastwise.catalogue.search.filters import is_any_of
-from pastwise.catalogue.search.query_parser import collapse_spaces
+from pastwise.catalogue.search.query_parser import collapse_spaces, split_words
 from pastwise.catalogue.search.ranking import Hit
 from pastwise.catalogue.search.text_queries import (
     ENGLISH_CONFIGURATION,
@@ -23,9 +23,10 @@ from pastwise.storage.models import DocumentPage
 # Delimits each highlight. It is a control character, which page text never contains.
 MARKER = "\x01"
 HEADLINE_OPTIONS = f"StartSel={MARKER}, StopSel={MARKER}, MaxFragments=1, MaxWords=30, MinWords=15"
-MAX_SNIPPET_LENGTH = 160
-# Keeps the first highlight on the first line of a phone screen.
-MAX_LEADING_LENGTH = 36
+ELLIPSIS = "…"
+# Two lines on a phone, with the first highlight on the first line.
+MAX_SNIPPET_LENGTH = 84
+MAX_LEADING_LENGTH = 28
 
 
 def trim_headline(headline: str) -> str:
@@ -38,10 +39,21 @@ def trim_headline(headline: str) -> str:
     return leading_text + marker + remainder
 
 
-def parse_headline(page_number: int, headline: str) -> TextMatch:
+def add_ellipses(headline: str, page_text: str) -> str:
+    """Mark each end of `headline` beyond which the page has more words."""
+    words, page_words = split_words(headline.replace(MARKER, "")), split_words(page_text)
+    prefix = "" if page_words[: len(words)] == words else ELLIPSIS
+    suffix = "" if page_words[-len(words) :] == words else ELLIPSIS
+    return prefix + headline + suffix
+
+
+def build_text_match(page_number: int, page_text: str, headline: str) -> TextMatch:
+    headline = add_ellipses(trim_headline(headline), page_text)
+    # Highlights with only a space between them become one.
+    segments = headline.replace(f"{MARKER} {MARKER}", " ").split(MARKER)
     snippet = ""
     highlights = []
-    for index, segment in enumerate(trim_headline(headline).split(MARKER)):
+    for index, segment in enumerate(segments):
         if index % 2 == 1:
             highlights.append(Highlight(start=len(snippet), end=len(snippet) + len(segment)))
         snippet += segment
@@ -50,7 +62,7 @@ def parse_headline(page_number: int, headline: str) -> TextMatch:
 
 def select_headlines(
     document_ids: Sequence[uuid.UUID], page_query: TextQuery
-) -> Select[uuid.UUID, int, str]:
+) -> Select[uuid.UUID, int, str, str]:
     """Select the headline of each document's highest-ranked page."""
     pages = (
         select(DocumentPage.document_id, DocumentPage.page_number, DocumentPage.text)
@@ -70,7 +82,7 @@ def select_headlines(
     headline = func.ts_headline(
         ENGLISH_CONFIGURATION, pages.c.text, convert_to_any_word_query(page_query), HEADLINE_OPTIONS
     )
-    return select(pages.c.document_id, pages.c.page_number, headline)
+    return select(pages.c.document_id, pages.c.page_number, pages.c.text, headline)
 
 
 async def fetch_text_matches(
@@ -81,6 +93,6 @@ async def fetch_text_matches(
     for tier, tier_hits in groupby(hits, key=lambda hit: hit.tier):
         if tier.page_query is not None:
             statement = select_headlines([hit.document_id for hit in tier_hits], tier.page_query)
-            for document_id, page_number, headline in await db_session.execute(statement):
-                text_matches[document_id] = parse_headline(page_number, headline)
+            for document_id, page_number, text, headline in await db_session.execute(statement):
+                text_matches[document_id] = build_text_match(page_number, text, headline)
     return text_matches
