@@ -9,6 +9,7 @@ from pastwise.accounts.commands import app as accounts_commands
 from pastwise.billing.commands import app as billing_commands
 from pastwise.billing.stores import create_store_verifiers
 from pastwise.catalogue.commands import app as catalogue_commands
+from pastwise.core.database import exit_on_database_error
 from pastwise.core.logging import configure_logging
 from pastwise.core.settings import DatabaseSettings, StorageSettings, load_settings
 from pastwise.migrations import upgrade_database
@@ -20,6 +21,11 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+
+
+@app.callback()
+def handle_database_errors(context: typer.Context) -> None:
+    context.with_resource(exit_on_database_error())
 
 
 @app.command()

@@ -20,7 +20,8 @@ from typing import Any, TypeVar, TypeVarTuple
 DEFAULT_TIMEOUT_SECONDS = 60.0
 MAX_MEMORY_BYTES = 2 * 1024**3
 MAX_CHILD_COUNT = min(max((os.cpu_count() or 1) - 1, 2), 8)
-LOWEST_PRIORITY = 19
+# A tenth of a contended core. At the maximum of 19, a busy server would time valid files out.
+NICENESS = 10
 
 Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
@@ -89,7 +90,7 @@ async def run_in_child_process(
 
 def serve_calls(connection: Connection) -> None:
     """Run calls in the child until the parent closes `connection` or exits."""
-    os.nice(LOWEST_PRIORITY)
+    os.nice(NICENESS)
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_AS, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))

@@ -15,11 +15,12 @@ from sqlalchemy import event, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session, SessionTransaction
 
+from pastwise.core.advisory_locks import get_lock_id, try_acquire_lock
 from pastwise.core.database import SessionFactory
 from pastwise.storage.file_storage import FileStorage, translate_storage_errors
 from pastwise.storage.models import has_file_key
 
-JOURNAL_LOCK_ID = func.hashtextextended("file_journal", 0)
+JOURNAL_LOCK_NAME = "file_journal"
 OPEN_CHANGES_KEY = "open_file_changes"
 COMMITTING_CHANGES_KEY = "committing_file_changes"
 
@@ -64,7 +65,9 @@ def resolve_rolled_back_changes(session: Session, transaction: SessionTransactio
 
 
 async def register_change(db_session: AsyncSession, change: FileChange) -> None:
-    await db_session.execute(select(func.pg_advisory_xact_lock_shared(JOURNAL_LOCK_ID)))
+    await db_session.execute(
+        select(func.pg_advisory_xact_lock_shared(get_lock_id(JOURNAL_LOCK_NAME)))
+    )
     db_session.info.setdefault(OPEN_CHANGES_KEY, []).append(change)
     with translate_storage_errors():
         await asyncio.to_thread(change.file_storage.add_journal_entries, change.file_keys)
@@ -91,7 +94,7 @@ async def delete_orphan_files(session_factory: SessionFactory, file_storage: Fil
     # Listed first: once the lock is granted, the transaction of every listed entry has ended.
     file_keys = await asyncio.to_thread(file_storage.list_journal_entries)
     async with session_factory.begin() as db_session:
-        if not await db_session.scalar(select(func.pg_try_advisory_xact_lock(JOURNAL_LOCK_ID))):
+        if not await try_acquire_lock(db_session, JOURNAL_LOCK_NAME):
             return
         for file_key in file_keys:
             if not await db_session.scalar(select(exists().where(has_file_key(file_key)))):

@@ -4,19 +4,17 @@ import asyncio
 from contextlib import suppress
 
 import structlog
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from pastwise.core.database import SessionFactory
+from pastwise.core.database import DATABASE_OUTAGE_ERRORS, SessionFactory
+from pastwise.core.errors import ServiceUnavailableError
 from pastwise.storage.child_process import MAX_CHILD_COUNT
 from pastwise.storage.conversion.ocr import is_tesseract_installed
-from pastwise.storage.file_storage import FileStorage, StorageFullError
+from pastwise.storage.file_storage import FileStorage
 from pastwise.storage.models import ProcessingStep, ProcessingTask
 from pastwise.storage.processing_steps import STEP_FUNCTIONS, StepContext, TaskObsoleteError
 from pastwise.storage.task_queue import claim_task, has_unfinished_tasks, postpone_task, renew_lease
 
 POLL_INTERVAL_SECONDS = 1.0
-DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 logger = structlog.get_logger()
 
@@ -85,13 +83,11 @@ class DocumentProcessor:
         except TaskObsoleteError:
             task_logger.info("processing_task_obsolete")
         except Exception as error:
-            task_logger.error(
-                "processing_task_failed", attempt=task.attempt_count, error=repr(error)
-            )
+            task_logger.error("processing_task_failed", attempt=task.attempt_count, exc_info=error)
             await self.record_failure(task, error)
 
     async def record_failure(self, task: ProcessingTask, error: Exception) -> None:
-        is_outage = isinstance(error, (StorageFullError, *DATABASE_OUTAGE_ERRORS))
+        is_outage = isinstance(error, (ServiceUnavailableError, *DATABASE_OUTAGE_ERRORS))
         # Without a database, the expiry of the lease makes the task available again.
         with suppress(*DATABASE_OUTAGE_ERRORS):
             async with self.session_factory.begin() as db_session:

@@ -31,7 +31,7 @@ async def prepare_document(source_paths: Sequence[Path], work_directory: Path) -
     except ApiError:
         raise
     except Exception as error:
-        logger.warning("document_preparation_failed", error=repr(error))
+        logger.warning("document_preparation_failed", exc_info=error)
         raise InvalidInputError(
             "file_processing_failed", f"the file could not be parsed: {error}"
         ) from error

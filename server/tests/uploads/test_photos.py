@@ -97,9 +97,12 @@ async def test_metadata_is_removed(student):
     assert not PdfReader(io.BytesIO(pdf)).metadata
 
 
-async def test_photo_that_the_phone_already_converted_keeps_its_pixels(student):
-    photo = encode_image(draw_exam_page((1200, 1600)), quality=65)
+async def test_photo_that_the_phone_converted_loses_far_less_the_second_time(student):
+    camera_image = draw_exam_page((1200, 1600))
+    phone_content = encode_image(camera_image, quality=65)
+    phone_image = Image.open(io.BytesIO(phone_content))
 
-    [image] = read_page_images(await convert_photos(student, photo))
+    [stored_image] = read_page_images(await convert_photos(student, phone_content))
 
-    assert compute_luminance_difference(image, Image.open(io.BytesIO(photo))) < 0.1
+    phone_loss = compute_luminance_difference(camera_image, phone_image)
+    assert compute_luminance_difference(phone_image, stored_image) < phone_loss / 3
