@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
+import { getPaywallHref } from '../lib/billing';
 import { useUsage } from '../queries/usage';
 import { Button, EmptyState, Sheet, Text } from '../ui';
 
@@ -13,7 +14,7 @@ function formatLimitTitle(limit, noun) {
 }
 
 function openPaywall() {
-  router.push('/paywall?option=subscription');
+  router.push(getPaywallHref('subscription'));
 }
 
 /** Replaces a material that the daily limit refused. */

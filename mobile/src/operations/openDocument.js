@@ -5,7 +5,7 @@ import { cacheFile, evictCachedFile, isFileCached, reserveCacheEntry } from './r
 import { fetchCurrentDocument, saveDocument } from './savedDocuments';
 import { transferFile } from './transferFile';
 import { rejectOnAbort, rejectOnTimeout } from '../lib/cancellation';
-import { getDocumentKey, isPublicDocument } from '../lib/documents';
+import { isPublicDocument } from '../lib/documents';
 import { AppError } from '../lib/errors';
 
 const DOWNLOAD_OPEN_TIMEOUT_MS = 1000;
@@ -117,11 +117,10 @@ export function openDocument(dependencies, documentRef, { page, onPreview }) {
   return { filePromise, closeDocument };
 }
 
-/** Deletes the local copies of a PDF that did not display, if the phone can fetch it again. */
+/** Deletes the local copies of a PDF that did not display, if the server still has the document. */
 export async function discardDamagedFile(dependencies, documentRef) {
-  const { services, stores } = dependencies;
-  const document = stores.documents.getState().documentsByKey[getDocumentKey(documentRef)];
-  if (document && services.network.getIsOnline()) {
+  const document = await fetchCurrentDocument(dependencies, documentRef).catch(() => null);
+  if (document && dependencies.services.network.getIsOnline()) {
     await removeDownload(dependencies, documentRef);
     await evictCachedFile(dependencies, document.fileKey);
   }

@@ -54,7 +54,7 @@ export function useOpenedDocument(documentRef, page) {
     filePromise.then(updateState, (error) => {
       updateState({ error });
       if (error.code === 'answer_key_locked') {
-        syncEntitlements(dependencies).catch(() => {});
+        syncEntitlements(dependencies);
       }
     });
     return () => {

@@ -5,4 +5,5 @@ export const DOCUMENT_ERROR_TEXT = {
   file_not_found: 'This file is no longer in the catalogue.',
   file_grant_required: 'This took too long to load. Try again.',
   answer_key_locked: 'Unlock this key to read it.',
+  answer_key_not_found: 'This key is no longer available.',
 };

@@ -12,6 +12,7 @@ import { NotesDrawer } from '../../components/NotesDrawer';
 import { ReadingThemeSheet } from '../../components/ReadingThemeSheet';
 import { useDependencies } from '../../context';
 import { getSplitReaderHref } from '../../lib/routes';
+import { saveDocument } from '../../operations/savedDocuments';
 import { useBookmarks } from '../../queries/bookmarks';
 import { useMaterialAnswerKey } from '../../queries/entitlements';
 
@@ -24,7 +25,7 @@ function useSplitReaderHref(document) {
 }
 
 export function ReaderControls({ pane, document }) {
-  const { stores } = useDependencies();
+  const dependencies = useDependencies();
   const { page, pageCount, goToPage } = pane;
   const bookmarks = useBookmarks(document);
   const splitReaderHref = useSplitReaderHref(document);
@@ -34,7 +35,8 @@ export function ReaderControls({ pane, document }) {
 
   function bookmarkPage() {
     if (!isBookmarked) {
-      stores.bookmarks.getState().saveBookmark(document, page);
+      saveDocument(dependencies, document);
+      dependencies.stores.bookmarks.getState().saveBookmark(document, page);
     }
     // The keyboard resizes the pane, which can change `page` while the sheet is open.
     setSheet({ name: 'bookmark', page });
