@@ -6,13 +6,20 @@ const { API_PORT, API_URL, APP_PORT, APP_URL } = require('./e2e/support/addresse
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
+// The headless shell comes first because it opens pages faster.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const SERVER_OPTIONS = {
   timeout: 600_000,
   gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
 };
 
 function findChromium() {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  const command = CHROMIUM_COMMANDS.map((name) => `command -v ${name}`).join(' || ');
   try {
     return process.env.CHROMIUM_PATH || execFileSync('sh', ['-c', command]).toString().trim();
   } catch {
