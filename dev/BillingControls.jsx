@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isOwnedPurchase } from './fakes/billing';
@@ -8,18 +8,18 @@ import {
   InlineMessage,
   layoutStyles,
   LinkButton,
+  Radio,
   Row,
-  Select,
   Text,
   Toggle,
 } from '../mobile/src/ui';
 
-const OUTCOME_OPTIONS = [
-  { value: 'success', label: 'Success' },
-  { value: 'pending', label: 'Pending' },
-  { value: 'cancelled', label: 'Cancelled' },
-  { value: 'error', label: 'Error' },
-];
+const OUTCOME_LABELS = {
+  success: 'Success',
+  pending: 'Pending',
+  cancelled: 'Cancelled',
+  error: 'Error',
+};
 const ACTION_LABELS = { complete: 'Complete', expire: 'Expire', refund: 'Refund' };
 
 function PurchaseRow({ purchase, onChange }) {
@@ -61,12 +61,18 @@ export function BillingControls({ services }) {
 
   return (
     <ScrollView style={styles.container}>
-      <Select
-        label="Next purchase"
-        options={OUTCOME_OPTIONS}
-        value={outcome}
-        onChange={(value) => updateState({ outcome: value })}
-      />
+      <Text variant="smallStrong">Next purchase</Text>
+      <Row isWrapping>
+        {Object.entries(OUTCOME_LABELS).map(([value, label]) => (
+          <View key={value} style={styles.outcome}>
+            <Radio
+              label={label}
+              isChecked={value === outcome}
+              onPress={() => updateState({ outcome: value })}
+            />
+          </View>
+        ))}
+      </Row>
       <Toggle
         label="Store available"
         isChecked={isAvailable}
@@ -85,4 +91,4 @@ export function BillingControls({ services }) {
   );
 }
 
-const styles = StyleSheet.create({ container: { maxHeight: 320 } });
+const styles = StyleSheet.create({ container: { maxHeight: 320 }, outcome: { width: '50%' } });

@@ -30,7 +30,7 @@ export function getKeyCard(phone) {
 
 /** `outcomeLabel` is Success, Pending, Cancelled or Error. */
 export function setPurchaseOutcome(phone, outcomeLabel) {
-  return phone.operateDevControls(() => phone.selectOption('Next purchase', outcomeLabel));
+  return phone.operateDevControls(() => phone.pressControl(outcomeLabel, 'radio'));
 }
 
 export function setStoreOption(phone, label, isChecked) {

@@ -1,33 +1,50 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { UnlockKeyButton } from './UnlockKeyButton';
 import { useSubscriptionCheck } from './useSubscriptionCheck';
+import { useCurrentUser } from '../context';
+import { getErrorText } from '../lib/errorText';
 import { useDocument } from '../queries/documents';
 import { useKeyAccess } from '../queries/entitlements';
-import { Button, Column, IconTile, InlineMessage, spacing, Text } from '../ui';
+import { Button, EmptyState, IconTile, InlineMessage, spacing } from '../ui';
 
-function PromptLayout({ title, message, children }) {
+function PromptLayout(emptyStateProps) {
   return (
     <ScrollView contentContainerStyle={styles.container}>
-      <IconTile icon={KeyRound} tone="officialKey" size={44} />
-      <Column gap="xs" style={styles.content}>
-        <Text variant="heading" role="heading" align="center">
-          {title}
-        </Text>
-        <Text variant="small" align="center">
-          {message}
-        </Text>
-      </Column>
-      <Column gap="sm" style={styles.content}>
-        {children}
-      </Column>
+      <IconTile icon={KeyRound} tone="officialKey" size={48} />
+      <View style={styles.content}>
+        <EmptyState {...emptyStateProps} isCompact />
+      </View>
     </ScrollView>
   );
 }
 
-function PurchasePrompt({ answerKeyId }) {
-  const { data: answerKey } = useDocument({ kind: 'key', id: answerKeyId });
+function VerificationPrompt({ onRetry }) {
+  const { message, errorText, buttonProps } = useSubscriptionCheck(onRetry);
+  return (
+    <PromptLayout title="Confirm your access" message={message}>
+      <InlineMessage text={errorText} />
+      <Button {...buttonProps} />
+    </PromptLayout>
+  );
+}
+
+/**
+ * Fills the pane of a key that cannot be read. A student who paid is asked to confirm instead of
+ * paying again, and the optional `onRetry` runs after that check.
+ */
+export function UnlockPrompt({ answerKeyId, onRetry }) {
+  const { data: answerKey, error } = useDocument({ kind: 'key', id: answerKeyId });
+  const hasPaid = useKeyAccess(answerKeyId) !== 'locked';
+  // Without a token, a buyer's taken-down key is also 404.
+  const needsSignIn = useCurrentUser() === null && hasPaid;
+  if (error?.status === 404 && !needsSignIn) {
+    return <PromptLayout title="No longer on sale" message={getErrorText(error)} />;
+  }
+  if (hasPaid) {
+    return <VerificationPrompt onRetry={onRetry} />;
+  }
   return (
     <PromptLayout
       title="Unlock the official key"
@@ -38,30 +55,13 @@ function PurchasePrompt({ answerKeyId }) {
   );
 }
 
-function VerificationPrompt() {
-  const { message, errorText, buttonProps } = useSubscriptionCheck();
-  return (
-    <PromptLayout title="Confirm your access" message={message}>
-      <InlineMessage text={errorText} />
-      <Button {...buttonProps} />
-    </PromptLayout>
-  );
-}
-
-/** Fills the pane of a key that cannot be read. A student who paid is never asked to pay again. */
-export function UnlockPrompt({ answerKeyId }) {
-  const isLocked = useKeyAccess(answerKeyId) === 'locked';
-  return isLocked ? <PurchasePrompt answerKeyId={answerKeyId} /> : <VerificationPrompt />;
-}
-
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
   },
-  content: { width: '100%', maxWidth: 288 },
+  content: { width: '100%', maxWidth: 304 },
 });

@@ -6,8 +6,8 @@ import { syncEntitlements } from '../operations/entitlements';
 import { useOperation } from '../queries/useOperation';
 
 /** Returns the `{message, errorText, buttonProps}` that lead to an answer from the server. */
-export function useSubscriptionCheck() {
-  const sync = useOperation(syncEntitlements);
+export function useSubscriptionCheck(onChecked) {
+  const sync = useOperation(syncEntitlements, { onSuccess: () => onChecked?.() });
   if (useCurrentUser() === null) {
     return {
       message: 'Sign in again to use what you paid for.',

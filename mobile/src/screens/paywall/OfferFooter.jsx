@@ -7,8 +7,8 @@ import { Button, InlineMessage, LinkButton, Row, spacing, Text } from '../../ui'
 
 const STORE_NAME = Platform.OS === 'ios' ? STORE_NAMES.app_store : STORE_NAMES.google_play;
 const TERMS_BY_OPTION = {
-  key: `One payment through ${STORE_NAME}. Reading this key needs a connection.`,
-  subscription: `Renews monthly until you cancel in ${STORE_NAME}. Reading and searching stay free without it.`,
+  key: `One payment through ${STORE_NAME}.\nReading this key needs a connection.`,
+  subscription: `Renews monthly until you cancel in ${STORE_NAME}.\nReading and searching stay free without it.`,
 };
 
 export function PurchaseButton({ option, price, purchase, isDisabled, onPress }) {

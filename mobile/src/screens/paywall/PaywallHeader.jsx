@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
@@ -8,27 +9,28 @@ import { goBack, GradientHeader, IconButton, IconTile, spacing, Text } from '../
 
 const MIN_WINDOW_HEIGHT_FOR_ICON = 720;
 
-function describeHeader(answerKey) {
-  if (!answerKey) {
-    return {
-      tileProps: { icon: Sparkles },
-      title: 'Study without limits',
-      subtitle: 'One subscription for every course you take',
-    };
-  }
-  const { course, sessionYear } = answerKey.material;
-  return {
-    tileProps: { icon: KeyRound, tone: 'officialKey' },
-    title: 'See how it was marked',
-    subtitle: joinDetails(
-      `Official key for ${course.code}, ${sessionYear}`,
-      formatCount(answerKey.pageCount, 'page'),
-    ),
-  };
+const SUBSCRIPTION_HEADER = {
+  tileProps: { icon: Sparkles },
+  title: 'Study without limits',
+  subtitle: 'One subscription for every course you take',
+};
+const KEY_HEADER = {
+  tileProps: { icon: KeyRound, tone: 'officialKey' },
+  title: 'See how it was marked',
+  subtitle: 'Official key supplied by the university',
+};
+
+function formatKeySubtitle({ material: { course, sessionYear }, pageCount }) {
+  return joinDetails(
+    `Official key for ${course.code}, ${sessionYear}`,
+    formatCount(pageCount, 'page'),
+  );
 }
 
+/** The route selects the title, so that it does not change when `answerKey` loads. */
 export function PaywallHeader({ answerKey }) {
-  const { tileProps, title, subtitle } = describeHeader(answerKey);
+  const { answerKeyId } = useLocalSearchParams();
+  const { tileProps, title, subtitle } = answerKeyId ? KEY_HEADER : SUBSCRIPTION_HEADER;
   const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <GradientHeader overlap={32} style={styles.header}>
@@ -39,7 +41,7 @@ export function PaywallHeader({ answerKey }) {
           {title}
         </Text>
         <Text variant="small" color="onGradientMuted">
-          {subtitle}
+          {answerKey ? formatKeySubtitle(answerKey) : subtitle}
         </Text>
       </View>
     </GradientHeader>
