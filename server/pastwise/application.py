@@ -38,6 +38,8 @@ ROUTERS = (
     files_router,
     privacy_router,
 )
+# Only these accept a large body, because they authenticate the caller before reading it.
+UPLOAD_PATHS = ("/uploads", "/solutions", "/answer-keys")
 
 
 def create_app(settings: Settings, mailer: Mailer, store_verifiers: StoreVerifiers) -> FastAPI:
@@ -61,7 +63,7 @@ def create_app(settings: Settings, mailer: Mailer, store_verifiers: StoreVerifie
     app.state.store_verifiers = store_verifiers
 
     register_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, upload_paths=UPLOAD_PATHS)
     app.add_middleware(
         GZipMiddleware, exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf")
     )

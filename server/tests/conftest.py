@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 import httpx
 import pytest
+import structlog
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 from typer.testing import CliRunner
@@ -19,6 +20,10 @@ from tests.factory import Factory
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+# The default formatter prints every frame's locals, which takes seconds per exception.
+structlog.configure(
+    processors=[structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)]
+)
 
 
 @asynccontextmanager
@@ -26,6 +31,12 @@ async def open_client(app):
     transport = httpx.ASGITransport(app)
     async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
         yield client
+
+
+async def delete_all_rows(session_factory):
+    async with session_factory.begin() as db_session:
+        tables = reversed(Base.metadata.sorted_tables)
+        await db_session.execute(text("; ".join(f"DELETE FROM {table.name}" for table in tables)))
 
 
 @pytest.fixture(scope="session")
@@ -43,9 +54,7 @@ async def shared_session_factory(database_url):
 @pytest.fixture
 async def session_factory(shared_session_factory):
     """A session factory on an empty database."""
-    async with shared_session_factory.begin() as db_session:
-        tables = reversed(Base.metadata.sorted_tables)
-        await db_session.execute(text("; ".join(f"DELETE FROM {table.name}" for table in tables)))
+    await delete_all_rows(shared_session_factory)
     return shared_session_factory
 
 

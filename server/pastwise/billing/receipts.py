@@ -2,10 +2,10 @@
 
 import hashlib
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.billing.models import Store
+from pastwise.core.advisory_locks import acquire_lock
 
 
 def compute_receipt_hash(store: Store, store_receipt_id: str) -> str:
@@ -14,5 +14,4 @@ def compute_receipt_hash(store: Store, store_receipt_id: str) -> str:
 
 async def lock_receipt(db_session: AsyncSession, store: Store, store_receipt_id: str) -> None:
     """Hold an advisory lock until the transaction ends. A new receipt has no row to lock."""
-    lock_id = func.hashtextextended(compute_receipt_hash(store, store_receipt_id), 0)
-    await db_session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    await acquire_lock(db_session, compute_receipt_hash(store, store_receipt_id))

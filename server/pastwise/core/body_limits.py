@@ -1,6 +1,7 @@
 """Stops reading a request body that is too large or has stalled."""
 
 import asyncio
+from collections.abc import Collection
 from http import HTTPStatus
 
 from starlette.datastructures import Headers
@@ -21,24 +22,33 @@ def check_body_size(size_bytes: int, max_bytes: int) -> None:
         )
 
 
+async def receive_with_timeout(receive: Receive) -> Message:
+    try:
+        async with asyncio.timeout(BODY_CHUNK_TIMEOUT_SECONDS):
+            return await receive()
+    except TimeoutError:
+        raise HTTPException(
+            HTTPStatus.REQUEST_TIMEOUT,
+            f"request body sent no data for {BODY_CHUNK_TIMEOUT_SECONDS:g} seconds",
+            {"Connection": "close"},
+        ) from None
+
+
 class BodyLimitMiddleware:
     """Raises `HTTPException`, the only exception type that FastAPI's body parser passes on."""
 
-    def __init__(
-        self, app: ASGIApp, chunk_timeout_seconds: float = BODY_CHUNK_TIMEOUT_SECONDS
-    ) -> None:
+    def __init__(self, app: ASGIApp, upload_paths: Collection[str]) -> None:
         self.app = app
-        self.chunk_timeout_seconds = chunk_timeout_seconds
+        self.upload_paths = upload_paths
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
 
-        headers = Headers(scope=scope)
-        is_multipart = headers.get("content-type", "").startswith("multipart/form-data")
-        max_bytes = MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_TEXT_BODY_BYTES
-        declared_bytes = int(headers.get("content-length", 0))
+        is_upload = scope["path"] in self.upload_paths
+        max_bytes = MAX_MULTIPART_BODY_BYTES if is_upload else MAX_TEXT_BODY_BYTES
+        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
         has_more_body = True
 
@@ -47,21 +57,10 @@ class BodyLimitMiddleware:
             if not has_more_body:
                 return await receive()
             check_body_size(declared_bytes, max_bytes)
-            message = await self.receive_with_timeout(receive)
+            message = await receive_with_timeout(receive)
             received_bytes += len(message.get("body", b""))
             has_more_body = message.get("more_body", False)
             check_body_size(received_bytes, max_bytes)
             return message
 
         await self.app(scope, receive_within_limits, send)
-
-    async def receive_with_timeout(self, receive: Receive) -> Message:
-        try:
-            async with asyncio.timeout(self.chunk_timeout_seconds):
-                return await receive()
-        except TimeoutError:
-            raise HTTPException(
-                HTTPStatus.REQUEST_TIMEOUT,
-                f"request body sent no data for {self.chunk_timeout_seconds:g} seconds",
-                {"Connection": "close"},
-            ) from None

@@ -1,16 +1,27 @@
 """Database connections and the transaction of a request."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-from typing import Annotated
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
+from typing import Annotated, Any
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from psycopg.errors import UndefinedColumn, UndefinedTable
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import OperationalError, ProgrammingError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 
 CONNECTION_POOL_SIZE = 10
-CONNECTION_TIMEOUT_SECONDS = 10
+# libpq parameters. The TCP ones close a connection to a silent host after about a minute.
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 10,
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 60_000,
+}
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -29,12 +40,24 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         pool_pre_ping=True,
         # Bound parameters hold email addresses and receipts, which must stay out of tracebacks.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECTION_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_PARAMETERS,
     )
     try:
         yield async_sessionmaker(engine, expire_on_commit=False)
     finally:
         await engine.dispose()
+
+
+@contextmanager
+def exit_on_database_error() -> Iterator[None]:
+    """End a command with one line if the database is unreachable or not migrated."""
+    try:
+        yield
+    except (OperationalError, ProgrammingError) as error:
+        if isinstance(error.orig, UndefinedTable | UndefinedColumn):
+            raise SystemExit("The schema is outdated. Run `pastwise migrate-database`.") from None
+        cause = str(error.orig).partition("\n")[0]
+        raise SystemExit(f"The database at DATABASE_URL is not usable: {cause}") from None
 
 
 async def get_session_factory(connection: HTTPConnection) -> SessionFactory:

@@ -7,10 +7,9 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from pastwise.core.database import DATABASE_OUTAGE_ERRORS
 from pastwise.core.errors import ApiError
 
 logger = structlog.get_logger()
@@ -48,8 +47,6 @@ def register_error_handlers(app: FastAPI) -> None:
         )
         return create_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", error_type=type(error.__cause__ or error).__name__)
         return create_error_response(
@@ -57,3 +54,6 @@ def register_error_handlers(app: FastAPI) -> None:
             "database_unavailable",
             "the database is unavailable; retry the request",
         )
+
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_outage)

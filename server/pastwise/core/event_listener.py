@@ -9,7 +9,7 @@ import psycopg
 import structlog
 from pydantic import ValidationError
 
-from pastwise.core.database import CONNECTION_TIMEOUT_SECONDS
+from pastwise.core.database import CONNECTION_PARAMETERS
 from pastwise.core.events import EVENT_CHANNEL, Event, EventEnvelope, EventType
 
 logger = structlog.get_logger()
@@ -68,15 +68,12 @@ class EventListener:
                 subscription.enqueue_envelope(envelope)
 
     async def receive_notifications(self) -> None:
-        """Listen on a connection outside the pool. TCP keepalives detect a silent disconnect."""
+        """Listen on a connection outside the pool."""
         async with await psycopg.AsyncConnection.connect(
             self.database_url,
             autocommit=True,
             application_name=LISTENER_APPLICATION_NAME,
-            connect_timeout=CONNECTION_TIMEOUT_SECONDS,
-            keepalives_idle=30,
-            keepalives_interval=10,
-            keepalives_count=3,
+            **CONNECTION_PARAMETERS,
         ) as connection:
             await connection.execute(f"LISTEN {EVENT_CHANNEL}")
             for subscription in self.subscriptions:

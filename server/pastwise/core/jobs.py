@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 import structlog
-from sqlalchemy import func, select
 from sqlalchemy.orm import Mapped, mapped_column
 
+from pastwise.core.advisory_locks import try_acquire_lock
 from pastwise.core.clock import get_current_time
 from pastwise.core.database import SessionFactory
 from pastwise.core.models import Base
@@ -37,8 +37,7 @@ async def run_job_if_due(session_factory: SessionFactory, job: ScheduledJob) -> 
     The run is recorded only when it succeeds, so a failed or killed run stays due.
     """
     async with session_factory.begin() as db_session:
-        lock_id = func.hashtextextended(f"scheduled_job:{job.name}", 0)
-        if not await db_session.scalar(select(func.pg_try_advisory_xact_lock(lock_id))):
+        if not await try_acquire_lock(db_session, f"scheduled_job:{job.name}"):
             return
         start_time = get_current_time()
         previous_run = await db_session.get(ScheduledJobRun, job.name)

@@ -8,21 +8,46 @@ from http import HTTPStatus
 import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import Processor
+from structlog.tracebacks import Trace, extract
+from structlog.typing import ExcInfo, Processor
 
 from pastwise.core.error_handlers import create_error_response
 
 logger = structlog.get_logger()
 
 
+def describe_trace(trace: Trace) -> list[dict[str, object]]:
+    descriptions: list[dict[str, object]] = []
+    for stack in trace.stacks:
+        frames = [f"{frame.filename}:{frame.lineno} in {frame.name}" for frame in stack.frames]
+        descriptions.append({"type": stack.exc_type, "frames": frames})
+        for grouped_trace in stack.exceptions:
+            descriptions += describe_trace(grouped_trace)
+    return descriptions
+
+
+def describe_exception(exc_info: ExcInfo) -> list[dict[str, object]]:
+    """Return the type and frames of an exception and of its causes.
+
+    Messages are omitted because they quote values, such as the email in a unique violation.
+    """
+    return describe_trace(extract(*exc_info))
+
+
+def omits_client_address(record: logging.LogRecord) -> bool:
+    """Reject uvicorn's WebSocket access lines, which bypass its access logger."""
+    return '"WebSocket %s"' not in str(record.msg)
+
+
 def configure_logging(renderer: Processor | None = None) -> None:
-    """Send application and library logs to stderr, as JSON unless `renderer` is given."""
+    """Send all logs to stderr as JSON, or through `renderer`, which gets exceptions unredacted."""
     shared_processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.stdlib.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.format_exc_info,
     ]
+    if renderer is None:
+        shared_processors.append(structlog.processors.ExceptionRenderer(describe_exception))
     structlog.configure(
         processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
         logger_factory=structlog.stdlib.LoggerFactory(),
@@ -36,6 +61,7 @@ def configure_logging(renderer: Processor | None = None) -> None:
     )
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
     logging.getLogger("uvicorn").handlers = [handler]
+    logging.getLogger("uvicorn.error").addFilter(omits_client_address)
     # These two log URLs, which hold search text, client addresses and purchase tokens.
     logging.getLogger("uvicorn.access").disabled = True
     logging.getLogger("httpx").setLevel(logging.WARNING)

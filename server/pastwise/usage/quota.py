@@ -6,7 +6,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from typing import Annotated
 
 from fastapi import Depends
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.accounts.dependencies import InstallationId, OptionalUser
@@ -15,6 +15,7 @@ from pastwise.accounts.service import lock_user
 from pastwise.billing.access import has_active_subscription
 from pastwise.catalogue.models import Material, ModerationStatus
 from pastwise.catalogue.service import get_visible_material
+from pastwise.core.advisory_locks import acquire_lock
 from pastwise.core.clock import WEST_AFRICA_TIME, get_current_date, get_current_time
 from pastwise.core.database import DbSession
 from pastwise.core.errors import InvalidInputError, LimitExceededError
@@ -69,8 +70,7 @@ class DailyQuota:
     async def lock_caller(self) -> None:
         """Serialise the grants of the installation, then of the account, across processes."""
         if self.installation_id:
-            lock_id = func.hashtextextended(f"installation:{self.installation_id}", 0)
-            await self.db_session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+            await acquire_lock(self.db_session, f"installation:{self.installation_id}")
         if self.user:
             await lock_user(self.db_session, self.user)
 
