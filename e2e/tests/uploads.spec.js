@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import {
@@ -14,6 +16,13 @@ async function openPrefilledForm(phone) {
   const account = await phone.launchSignedIn();
   await phone.page.goto(PREFILLED_UPLOAD_HREF);
   return account;
+}
+
+/** Returns a path, because Playwright takes seconds to pass so large a buffer to the browser. */
+async function writeOversizedPdf() {
+  const path = test.info().outputPath('oversized.pdf');
+  await writeFile(path, createPdf({ paddingBytes: 30 * 1024 * 1024 }).buffer);
+  return path;
 }
 
 async function sendForReview(phone) {
@@ -42,7 +51,7 @@ test(
     await phone.pressControl(/^My uploads/);
     await phone.pressControl('Upload a paper');
 
-    await chooseFiles(phone, 'Choose a PDF', createPdf({ paddingBytes: 30 * 1024 * 1024 }));
+    await chooseFiles(phone, 'Choose a PDF', await writeOversizedPdf());
     await expect(phone.getText('over the 25 MB limit')).toBeVisible();
 
     await chooseFiles(phone, 'Choose a PDF', createPdf());

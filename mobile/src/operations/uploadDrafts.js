@@ -89,6 +89,10 @@ export async function restoreUploadDrafts(dependencies) {
       await discardAttachments(dependencies, target);
     }
   }
+  // A kill between writing a file and saving its draft leaves an unreferenced file.
+  if (selectUnsentDrafts(stores.drafts.getState()).length === 0) {
+    await services.files.deleteDirectory(ATTACHMENTS_DIRECTORY);
+  }
   if (captureTarget === null) {
     await services.pickers.deleteTemporaryFiles();
   }

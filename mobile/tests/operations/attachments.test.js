@@ -10,7 +10,11 @@ import {
   rotatePhoto,
 } from '../../src/operations/attachments';
 import { signOut } from '../../src/operations/session';
-import { getUploadDraft, restoreUploadDrafts } from '../../src/operations/uploadDrafts';
+import {
+  ATTACHMENTS_DIRECTORY,
+  getUploadDraft,
+  restoreUploadDrafts,
+} from '../../src/operations/uploadDrafts';
 import { STORES_DIRECTORY } from '../../src/stores/snapshotFile';
 import { launchDependencies, relaunchDependencies, stayPending } from '../support/dependencies';
 
@@ -173,6 +177,14 @@ describe('restoreUploadDrafts', () => {
     await applyEdit(attachCameraPhoto);
 
     expect(await restartApp()).toBeNull();
+  });
+
+  it('deletes an unreferenced file once no draft remains', async () => {
+    await dependencies.services.files.writeText(`${ATTACHMENTS_DIRECTORY}/orphan.jpg`, 'content');
+
+    await restartApp();
+
+    expect(listFilePaths()).toEqual([]);
   });
 
   it('deletes the files of an answer key', async () => {

@@ -3,8 +3,9 @@ import { FieldPair } from './FieldPair';
 import { UploadFlow } from './UploadFlow';
 import { useUploadTarget } from './useUploadTarget';
 import { listSessionOptions } from '../../components/catalogueOptions';
-import { FormSelect, FormTextField } from '../../components/FormFields';
+import { FormTextField } from '../../components/FormFields';
 import { AccountGate } from '../../components/Gates';
+import { SessionSelect, TypeSelect } from '../../components/MaterialSelects';
 import { useDraftForm } from '../../components/useDraftForm';
 import { MATERIAL_TYPES } from '../../lib/materials';
 import { MAX_TITLE_LENGTH } from '../../lib/uploads';
@@ -30,14 +31,8 @@ function DetailsCard({ control }) {
     <Card>
       <SectionHeader title="What is it?" />
       <FieldPair>
-        <FormSelect control={control} name="type" label="Type" options={MATERIAL_TYPES} />
-        <FormSelect
-          control={control}
-          name="sessionYear"
-          rules={{ required: 'Choose the session.' }}
-          label="Session"
-          options={listSessionOptions()}
-        />
+        <TypeSelect control={control} />
+        <SessionSelect control={control} rules={{ required: 'Choose the session.' }} />
       </FieldPair>
       <FormTextField
         control={control}

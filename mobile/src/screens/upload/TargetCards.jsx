@@ -2,7 +2,7 @@ import Hand from 'lucide-react-native/icons/hand';
 
 import { MaterialRow } from '../../components/MaterialRow';
 import { RetryBanner } from '../../components/PagedList';
-import { joinDetails } from '../../lib/format';
+import { formatRequestTitle } from '../../lib/requests';
 import { useDocument } from '../../queries/documents';
 import { useRequest } from '../../queries/requests';
 import { IconTile, ListRow, RowCard, SkeletonRows } from '../../ui';
@@ -34,11 +34,11 @@ export function RequestTargetCard({ title, requestId }) {
     <TargetCard
       title={title}
       query={useRequest(requestId)}
-      renderRow={({ courseCode, year, body }) => (
+      renderRow={(request) => (
         <ListRow
           leading={<IconTile icon={Hand} />}
-          title={joinDetails(courseCode, year)}
-          subtitle={body}
+          title={formatRequestTitle(request)}
+          subtitle={request.body}
         />
       )}
     />

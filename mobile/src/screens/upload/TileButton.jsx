@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, radii, Row, spacing, Text, Touchable, useTheme } from '../../ui';
+import { Icon, radii, Row, Text, Touchable, useTheme } from '../../ui';
 
 const MAX_LABEL_SCALE = 1.3;
 

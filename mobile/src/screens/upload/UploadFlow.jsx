@@ -54,7 +54,7 @@ export function UploadFlow({ target, form, buildFields, header, children }) {
         <InlineMessage
           text={
             hasInvalidField
-              ? 'Complete the details marked in red.'
+              ? 'Some details are missing. Check the fields above.'
               : getErrorText(sender.error ?? saveError)
           }
         />
