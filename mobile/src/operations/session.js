@@ -53,8 +53,16 @@ export async function signIn(dependencies, { email, code }) {
 
   await services.secureStore.setItem(TOKEN_KEY, token);
   const { faculty, level, updatePrefs } = stores.prefs.getState();
-  updatePrefs({ faculty: user.faculty ?? faculty, level: user.level ?? level });
-  stores.session.getState().updateSession({ token, user });
+  updatePrefs({
+    hasSeenWelcome: true,
+    faculty: user.faculty ?? faculty,
+    level: user.level ?? level,
+  });
+  const { updateSession } = stores.session.getState();
+  updateSession({ user });
+  // The token is set last, so that a session that the screen shows survives a kill.
+  await Promise.allSettled([stores.prefs.flushStore(), stores.session.flushStore()]);
+  updateSession({ token });
   if (isAnotherUser) {
     queryClient.resetQueries();
   } else {

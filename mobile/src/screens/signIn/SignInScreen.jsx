@@ -39,19 +39,17 @@ function SignInSteps({ hasExpired }) {
 export function SignInScreen() {
   const { reason } = useLocalSearchParams();
   const hasCompleteAccount = useAppStore('session', selectHasCompleteAccount);
-  const updatePrefs = useAppStore('prefs', (state) => state.updatePrefs);
 
   useEffect(() => {
     if (!hasCompleteAccount) {
       return;
     }
-    updatePrefs({ hasSeenWelcome: true });
     if (reason === 'welcome') {
       goHome();
     } else {
       goBack();
     }
-  }, [hasCompleteAccount, reason, updatePrefs]);
+  }, [hasCompleteAccount, reason]);
 
   return (
     <Screen statusBarStyle="light">

@@ -2,7 +2,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useState } from 'react';
 
 import { StudyFields } from '../../components/StudyFields';
-import { useAppStore } from '../../context';
+import { useDependencies } from '../../context';
 import {
   Button,
   Column,
@@ -16,11 +16,12 @@ import {
 } from '../../ui';
 
 export function StudiesScreen() {
-  const updatePrefs = useAppStore('prefs', (state) => state.updatePrefs);
+  const { prefs } = useDependencies().stores;
   const [studies, setStudies] = useState({ faculty: null, level: null });
 
-  function finishWelcome(changes) {
-    updatePrefs({ ...changes, hasSeenWelcome: true });
+  async function finishWelcome(changes) {
+    prefs.getState().updatePrefs({ ...changes, hasSeenWelcome: true });
+    await Promise.allSettled([prefs.flushStore()]);
     goHome();
   }
 
