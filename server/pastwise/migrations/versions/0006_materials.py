@@ -28,6 +28,12 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "is_past_question",
+            sa.Boolean(),
+            sa.Computed("type = 'past_question'", persisted=True),
+            nullable=False,
+        ),
         sa.Column("session_year", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column(
@@ -72,9 +78,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_materials_author_id"), "materials", ["author_id"], unique=False)
     op.create_index(
-        op.f("ix_materials_course_id_session_year_id"),
+        op.f("ix_materials_course_id_session_year_is_past_question_id"),
         "materials",
-        ["course_id", "session_year", "id"],
+        ["course_id", "session_year", "is_past_question", "id"],
         unique=False,
         postgresql_include=["status", "type", "document_id"],
     )
@@ -87,9 +93,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
-        op.f("ix_materials_session_year_id"),
+        op.f("ix_materials_session_year_is_past_question_id"),
         "materials",
-        ["session_year", "id"],
+        ["session_year", "is_past_question", "id"],
         unique=False,
         postgresql_include=["course_id", "status", "type", "document_id"],
     )
