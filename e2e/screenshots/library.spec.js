@@ -77,19 +77,23 @@ test('note editor', async ({ phone }) => {
 
 test('notes drawer in the dark theme', async ({ phone, server }) => {
   await phone.launchSignedIn(await createSubscriber(server));
-  await phone.page.goto(`/reader/material/${(await server.findPastQuestion()).id}?page=2`);
+  await createNote(phone, NOTES[1]);
+  await openLibraryTab(phone, 'Notes & stickies');
+  await phone.pressControl('CSC 201 · page 4', 'link');
   await phone.pressControl('Reading theme');
   await phone.pressControl('Dark', 'radio');
   await phone.pressControl('Close');
   await phone.pressControl('Notes');
-  await captureScreen(phone, 'notes-drawer-empty');
-
-  await phone.pressControl('Add a note on page 2');
+  await phone.pressControl('Add a note on page 4');
   await typeFormattedText(phone);
   await captureScreen(phone, 'notes-drawer-editor');
 
   await phone.pressControl('Done');
   await captureScreen(phone, 'notes-drawer');
+
+  await phone.getControl('Delete note').first().click();
+  await phone.pressControl('Delete note');
+  await captureScreen(phone, 'notes-drawer-empty');
 });
 
 test('collections', async ({ phone }) => {

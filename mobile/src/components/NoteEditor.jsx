@@ -5,6 +5,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Underline from 'lucide-react-native/icons/underline';
 import { useRef, useState } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useDependencies } from '../context';
 import {
@@ -65,6 +66,13 @@ export function NoteEditor({ note, autoFocusField, isHighlighted, onChange, onDo
   const { RichTextEditor } = useDependencies().services;
   const editorRef = useRef(null);
   const [activeFormats, setActiveFormats] = useState([]);
+
+  function finishEditing() {
+    // React Native's Keyboard.dismiss() affects only its own TextInput.
+    KeyboardController.dismiss();
+    onDone();
+  }
+
   return (
     <>
       <View style={[styles.content, isHighlighted && styles.highlightedContent]}>
@@ -97,7 +105,7 @@ export function NoteEditor({ note, autoFocusField, isHighlighted, onChange, onDo
           activeFormats={activeFormats}
           onToggle={(format) => editorRef.current.toggleFormat(format)}
         />
-        <Button label="Done" size="small" onPress={onDone} />
+        <Button label="Done" size="small" onPress={finishEditing} />
       </Row>
     </>
   );

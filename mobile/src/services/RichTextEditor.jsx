@@ -1,7 +1,7 @@
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { EnrichedTextInput } from 'react-native-enriched-html';
 
-import { hasUnsupportedTags, sanitizeHtml } from '../lib/richText';
+import { extractTextLines, hasUnsupportedTags, sanitizeHtml } from '../lib/richText';
 import { useTheme } from '../ui/theme';
 import { spacing, typography } from '../ui/tokens';
 
@@ -57,23 +57,20 @@ export function RichTextEditor({
   const appearanceProps = useMemo(() => createAppearanceProps(colors), [colors]);
   const [defaultValue] = useState(() => createEditorValue(initialHtml));
   const inputRef = useRef(null);
-  // The library can report an empty document before it has loaded a non-empty `defaultValue`.
-  const isReportingRef = useRef(defaultValue === '');
-
-  function startReporting() {
-    isReportingRef.current = true;
-  }
+  const hasBeenFocusedRef = useRef(false);
 
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current.focus(),
-    toggleFormat(format) {
-      startReporting();
-      inputRef.current[COMMANDS_BY_FORMAT[format]]();
-    },
+    toggleFormat: (format) => inputRef.current[COMMANDS_BY_FORMAT[format]](),
   }));
 
+  function recordFocus() {
+    hasBeenFocusedRef.current = true;
+  }
+
   function reportHtml({ nativeEvent: { value } }) {
-    if (!isReportingRef.current) {
+    // The library can report an empty document before it has loaded `defaultValue`.
+    if (!hasBeenFocusedRef.current && extractTextLines(sanitizeHtml(value)).length === 0) {
       return;
     }
     onChangeHtml(value);
@@ -99,7 +96,7 @@ export function RichTextEditor({
       mentionIndicators={NO_MENTION_INDICATORS}
       // The normalizer keeps the images of a pasted web page, and the editor then downloads them.
       useHtmlNormalizer={false}
-      onFocus={startReporting}
+      onFocus={recordFocus}
       onChangeHtml={reportHtml}
       onChangeState={reportFormats}
     />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
@@ -18,7 +19,12 @@ async function renderWithNotes(url, notes) {
   const dependencies = await launchDependencies({ services: { openDeepLink: jest.fn() } });
   saveDocument(dependencies, buildMaterial({ kind: 'material' }));
   putNotes(dependencies, notes);
-  return renderApp(url, { dependencies });
+  await renderApp('/library', { dependencies });
+  // @native-html/render warns about any mount in the first 60 ms of the fake clock.
+  await advanceTime();
+  await act(async () => router.navigate(url));
+  await advanceTime();
+  return dependencies;
 }
 
 describe('note editor', () => {
@@ -32,7 +38,7 @@ describe('note editor', () => {
   });
 
   it('lists a note that was left before the autosave delay', async () => {
-    await renderApp(NOTES_URL);
+    await renderWithNotes(NOTES_URL, []);
 
     await pressControl('New note');
     await enterText('Title', 'Laplace shortcuts');
@@ -54,7 +60,7 @@ describe('note editor', () => {
   });
 
   it('does not keep an empty new note', async () => {
-    await renderApp(NOTES_URL);
+    await renderWithNotes(NOTES_URL, []);
 
     await pressControl('New note');
     await pressControl('Sticky', 'switch');
@@ -91,7 +97,7 @@ describe('note editor', () => {
   });
 
   it('saves from the Library after a failed save', async () => {
-    const dependencies = await renderApp(NOTES_URL);
+    const dependencies = await renderWithNotes(NOTES_URL, []);
     const writeText = failWrites(dependencies);
     await pressControl('New note');
     await enterText('Title', 'Carnot cycle');

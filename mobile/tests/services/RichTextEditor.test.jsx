@@ -73,6 +73,15 @@ describe('RichTextEditor', () => {
     expect(onChangeHtml).not.toHaveBeenCalled();
   });
 
+  it('reports a document that the user cleared', () => {
+    const { onChangeHtml } = renderEditor('<p>a</p>');
+
+    fireEvent(getInput(), 'focus');
+    emitHtml('<html><br></html>');
+
+    expect(onChangeHtml).toHaveBeenCalledWith('<html><br></html>');
+  });
+
   it('reports typed text without resetting the input', () => {
     const { onChangeHtml } = renderEditor('<p>a</p>');
 

@@ -39,7 +39,7 @@ function StickyCard({ note }) {
           {formatDay(note.updatedAt)}
         </Text>
       </Touchable>
-      <NoteLink note={note} style={[styles.link, styles.stickyLink]} />
+      <NoteLink note={note} pagePrefix="p." style={[styles.link, styles.stickyLink]} />
     </View>
   );
 }
@@ -85,7 +85,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.sm,
     padding: 14,
   },
-  stickyLink: { paddingHorizontal: 10 },
+  stickyLink: { paddingHorizontal: spacing.sm },
   noteContent: { minHeight: sizes.row, paddingVertical: spacing.md },
   link: { alignSelf: 'flex-start', marginTop: -spacing.lg },
 }));

@@ -1,3 +1,5 @@
+import { KeyboardController } from 'react-native-keyboard-controller';
+
 import { LinkBadge } from '../../components/LinkBadge';
 import { useAppStore, useDependencies } from '../../context';
 import { describeDocument } from '../../lib/documents';
@@ -10,16 +12,25 @@ export function useLinkedDocument(note) {
 }
 
 /** Opens the reader at the note's page. It renders nothing for a note without a link. */
-export function NoteLink({ note, style }) {
+export function NoteLink({ note, pagePrefix = 'page ', style }) {
   const { openDeepLink } = useDependencies().services;
   const document = useLinkedDocument(note);
   if (!document) {
     return null;
   }
+
+  function openReader() {
+    KeyboardController.dismiss();
+    openDeepLink(getReaderHref(document, note.page));
+  }
+
   return (
     <LinkBadge
-      label={joinDetails(describeDocument(document).course.code, note.page && `page ${note.page}`)}
-      onPress={() => openDeepLink(getReaderHref(document, note.page))}
+      label={joinDetails(
+        describeDocument(document).course.code,
+        note.page && pagePrefix + note.page,
+      )}
+      onPress={openReader}
       style={style}
     />
   );

@@ -149,7 +149,7 @@ function EmptyNotes() {
         message="Add a note here or on any page you read. Notes are private and stay on this phone."
       >
         <Button label="New note" onPress={startNote} />
-        <Button label="Add sticky" variant="tinted" onPress={startSticky} />
+        <Button label="Add sticky" variant="outlined" onPress={startSticky} />
       </EmptyState>
     </ScrollArea>
   );
