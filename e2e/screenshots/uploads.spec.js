@@ -47,7 +47,7 @@ test('photo upload', async ({ phone }) => {
   await phone.page.goto(PREFILLED_UPLOAD_HREF);
   const headings = ['Section A', 'Section B', 'Section C'];
   const photos = await Promise.all(headings.map((heading) => createPhoto(phone, { heading })));
-  await chooseFiles(phone, 'From gallery', photos);
+  await chooseFiles(phone, 'Pick from the gallery', photos);
   await captureAfterText(phone, /^3 photos/, 'upload-photos');
 
   await phone.pressControl('Edit page 1');

@@ -77,11 +77,11 @@ test(
 
 test('photos are resized, and sent as they were edited', async ({ phone, server, request }) => {
   const account = await openPrefilledForm(phone);
-  await chooseFiles(phone, 'From gallery', [
+  await chooseFiles(phone, 'Pick from the gallery', [
     await createPhoto(phone, { width: 2400, height: 3200 }),
     await createPhoto(phone, { width: 500, height: 500 }),
   ]);
-  await chooseFiles(phone, 'Take a photo', await createPhoto(phone, { width: 600, height: 800 }));
+  await chooseFiles(phone, 'Use the camera', await createPhoto(phone, { width: 600, height: 800 }));
 
   await phone.pressControl('Edit page 3');
   await phone.pressControl('Rotate');

@@ -111,12 +111,21 @@ describe('the material form', () => {
   it('sends a PDF after the camera permission is refused', async () => {
     const { services } = await renderSignedIn(PREFILLED_URL);
     services.pickers.capturePhoto = rejectWith('camera_permission_denied');
-    await pressControl('Take a photo');
+    await pressControl('Use the camera');
     await findButton('Open settings');
 
     await sendPdf();
 
     expect(screen.getByText('Sent for review')).toBeVisible();
+  });
+
+  it('leads to My uploads after a success', async () => {
+    await renderSignedIn(PREFILLED_URL);
+    await sendPdf();
+
+    await pressControl('See my uploads');
+
+    expect(screen).toHavePathname('/uploads');
   });
 
   it('starts empty after a success', async () => {
@@ -164,7 +173,7 @@ describe('an interrupted upload', () => {
     const dependencies = await renderSignedIn('/solutions/new?materialId=material-1');
     const { pickers } = dependencies.services;
     Object.assign(pickers, { getPendingPhotos: pickers.capturePhoto, capturePhoto: stayPending });
-    await pressControl('Take a photo');
+    await pressControl('Use the camera');
 
     await restartApp(dependencies, '/');
 

@@ -30,21 +30,27 @@ import {
 } from '../../ui';
 
 const PHOTO_SOURCES = [
-  { label: 'Take a photo', icon: Camera, operation: attachCameraPhoto },
-  { label: 'From gallery', icon: Images, operation: attachGalleryPhotos },
+  { label: 'Camera', actionLabel: 'Use the camera', icon: Camera, operation: attachCameraPhoto },
+  {
+    label: 'Gallery',
+    actionLabel: 'Pick from the gallery',
+    icon: Images,
+    operation: attachGalleryPhotos,
+  },
 ];
 const ALL_SOURCES = [
   ...PHOTO_SOURCES,
-  { label: 'Choose a PDF', icon: FileText, operation: attachPdf },
+  { label: 'PDF', actionLabel: 'Choose a PDF', icon: FileText, operation: attachPdf },
 ];
 
 function SourceButtons({ editor, sources }) {
   return (
     <TileRow>
-      {sources.map(({ label, icon, operation }) => (
+      {sources.map(({ label, actionLabel, icon, operation }) => (
         <TileButton
           key={label}
           label={label}
+          aria-label={actionLabel}
           icon={icon}
           isDisabled={editor.isBusy}
           onPress={() => editor.applyEdit(operation)}
@@ -119,7 +125,7 @@ function PhotosCard({ editor }) {
           title={describeAttachments(attachments)}
           action={<LinkButton label="Remove all" onPress={() => setIsConfirming(true)} />}
         />
-        <Text variant="small">Tap a page to check, rotate, move or remove it.</Text>
+        <Text variant="small">Tap a page to rotate, move or remove it.</Text>
       </Column>
       <PhotoGrid editor={editor} />
       {attachments.length < MAX_PHOTO_COUNT ? (
