@@ -94,12 +94,13 @@ test('split reader of a guest', async ({ phone, server }) => {
 test('readers of a subscriber', async ({ phone, server }) => {
   const { paper, splitHref } = await findPaper(server);
   await phone.launchSignedIn(await createSubscriber(server));
+  await expect(phone.getText('No daily limits')).toBeVisible();
   for (const themeName of ['sepia', 'dark', 'light']) {
     await phone.page.goto(getReaderHref(paper));
     await expect(getPdfPage(phone.page, 1)).toBeVisible();
     await phone.pressControl('Reading theme');
     await phone.pressControl(new RegExp(themeName, 'i'), 'radio');
-    await phone.page.keyboard.press('Escape');
+    await phone.pressControl('Close');
     await captureScreen(phone, `reader-theme-${themeName}`);
     await phone.pressControl('Side by side');
     await expect(getPdfPage(getPane(phone, 'bottom'), 1)).toBeVisible();

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useEffect, useRef } from 'react';
 
 import { getPaywallHref } from '../lib/billing';
 import { useUsage } from '../queries/usage';
@@ -18,8 +19,18 @@ function openPaywall() {
 }
 
 /** Replaces a material that the daily limit refused. */
-export function OpenLimitPrompt({ isCompact }) {
-  const title = formatLimitTitle(useUsage().data?.openLimit, 'reads');
+export function OpenLimitPrompt({ isCompact, onQuotaReset }) {
+  const { openLimit, resetsAt } = useUsage().data ?? {};
+  const initialResetsAtRef = useRef(null);
+  const title = formatLimitTitle(openLimit, 'reads');
+
+  useEffect(() => {
+    initialResetsAtRef.current ??= resetsAt;
+    if (resetsAt !== initialResetsAtRef.current) {
+      onQuotaReset();
+    }
+  }, [resetsAt, onQuotaReset]);
+
   return (
     <EmptyState icon={Hourglass} title={title} message={LIMIT_MESSAGE} isCompact={isCompact}>
       <Button label={OFFER_LABEL} onPress={openPaywall} />

@@ -2,6 +2,11 @@ import { formatBytes } from '../lib/format';
 import { useTransferPercent } from '../queries/transfers';
 import { Column, layoutStyles, ProgressBar, Row, Text } from '../ui';
 
+export function TransferredAmount({ document }) {
+  const percent = useTransferPercent(document.fileKey);
+  return <Text variant="small">{`${percent}% of ${formatBytes(document.sizeBytes)}`}</Text>;
+}
+
 export function TransferProgress({ label, document }) {
   const percent = useTransferPercent(document.fileKey);
   return (
@@ -10,7 +15,7 @@ export function TransferProgress({ label, document }) {
         <Text variant="smallStrong" style={layoutStyles.shrink}>
           {label}
         </Text>
-        <Text variant="small">{`${percent}% of ${formatBytes(document.sizeBytes)}`}</Text>
+        <TransferredAmount document={document} />
       </Row>
       <ProgressBar label={label} fraction={percent / 100} />
     </Column>

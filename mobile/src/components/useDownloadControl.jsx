@@ -2,30 +2,15 @@ import { useState } from 'react';
 
 import { useDependencies } from '../context';
 import { DownloadLimitSheet } from './LimitPrompt';
-import { describeDocument, isPublicDocument } from '../lib/documents';
+import { RemoveDownloadSheet } from './RemoveDownloadSheet';
+import { isPublicDocument } from '../lib/documents';
 import { getErrorText } from '../lib/errorText';
-import { cancelDownload, downloadDocument, removeDownload } from '../operations/downloads';
+import { cancelDownload, downloadDocument } from '../operations/downloads';
 import { isLimitError } from '../operations/quota';
 import { useIsDownloaded } from '../queries/downloadedDocuments';
 import { useIsSubscriber } from '../queries/entitlements';
 import { useDownloadTask } from '../queries/transfers';
-import { useOperation } from '../queries/useOperation';
 import { ConfirmSheet } from '../ui';
-
-export function RemoveDownloadSheet({ document, onClose }) {
-  const removal = useOperation(removeDownload, { onSuccess: onClose });
-  return (
-    <ConfirmSheet
-      title="Remove this download?"
-      message={`You'll need a connection to read ${describeDocument(document).title} again. Your notes, bookmarks and last page stay.`}
-      confirmLabel="Remove"
-      isBusy={removal.isPending}
-      errorText={getErrorText(removal.error)}
-      onConfirm={() => removal.mutate(document)}
-      onClose={onClose}
-    />
-  );
-}
 
 function getDownloadStatus(task, isDownloaded, isAllowed) {
   if (task?.error === null) {

@@ -146,6 +146,20 @@ describe('reader', () => {
     expect(screen.getByText('PDF page 1')).toBeVisible();
   });
 
+  it('replaces the limit prompt with the material at midnight', async () => {
+    const { api } = await renderApp(READER_HREF, {
+      api: { recordOpen: rejectWith('open_limit_reached', 429) },
+    });
+    expect(await screen.findByText(LIMIT_TITLE)).toBeVisible();
+    const nextDayUsage = buildUsage({ resetsAt: '2027-01-09T23:00:00Z' });
+    api.getUsage.mockResolvedValue(nextDayUsage);
+    api.recordOpen.mockResolvedValue(nextDayUsage);
+
+    await advanceTime(Date.parse(buildUsage().resetsAt) - Date.now());
+
+    expect(await screen.findByText('PDF page 1')).toBeVisible();
+  });
+
   it('offers to report a solution', async () => {
     await renderApp(getReaderHref(SOLUTION), { user: buildUser() });
 

@@ -6,14 +6,14 @@ import { useState } from 'react';
 
 import { DocumentRow } from '../../components/DocumentRow';
 import { DownloadButton } from '../../components/DownloadButton';
-import { RemoveDownloadSheet } from '../../components/useDownloadControl';
+import { RemoveDownloadSheet } from '../../components/RemoveDownloadSheet';
+import { TransferredAmount } from '../../components/TransferProgress';
 import { useAppStore, useDependencies } from '../../context';
 import { describeDocument, getDocumentKey, sumSizeBytes } from '../../lib/documents';
 import { getErrorText } from '../../lib/errorText';
 import { formatBytes, formatCount, joinDetails } from '../../lib/format';
 import { cancelDownload } from '../../operations/downloads';
 import { useDownloadedDocuments } from '../../queries/downloadedDocuments';
-import { useTransferPercent } from '../../queries/transfers';
 import {
   Button,
   EmptyState,
@@ -32,14 +32,10 @@ function formatSubtitle(document, sizeLabel) {
 
 function TaskRow({ task: { document, error } }) {
   const dependencies = useDependencies();
-  const percent = useTransferPercent(document.fileKey);
   return (
     <DocumentRow
       document={document}
-      subtitle={formatSubtitle(
-        document,
-        !error && `${percent}% of ${formatBytes(document.sizeBytes)}`,
-      )}
+      subtitle={formatSubtitle(document)}
       trailing={
         <>
           <DownloadButton document={document} />
@@ -54,7 +50,11 @@ function TaskRow({ task: { document, error } }) {
         </>
       }
     >
-      {error && <InlineMessage text={getErrorText(error)} />}
+      {error ? (
+        <InlineMessage text={getErrorText(error)} />
+      ) : (
+        <TransferredAmount document={document} />
+      )}
     </DocumentRow>
   );
 }

@@ -7,8 +7,11 @@ const FILTERS_BY_THEME = {
   dark: [{ invert: 0.9 }],
 };
 const OVERLAYS_BY_THEME = {
-  sepia: { mixBlendMode: 'multiply', backgroundColor: themes.sepia.colors.surface },
-  dark: { mixBlendMode: 'difference', backgroundColor: themes.dark.colors.heading },
+  sepia: [{ mixBlendMode: 'multiply', backgroundColor: themes.sepia.colors.surface }],
+  dark: [
+    { mixBlendMode: 'difference', backgroundColor: themes.dark.colors.heading },
+    { mixBlendMode: 'lighten', backgroundColor: themes.dark.colors.background },
+  ],
 };
 
 /**
@@ -18,14 +21,19 @@ const OVERLAYS_BY_THEME = {
 export function PageTint({ children }) {
   const { name } = useTheme();
   const isAndroid = Platform.OS === 'android';
-  const overlay = !isAndroid && OVERLAYS_BY_THEME[name];
   return (
     <View
       collapsable={false}
       style={[styles.container, isAndroid && { filter: FILTERS_BY_THEME[name] }]}
     >
       {children}
-      {overlay && <View style={[StyleSheet.absoluteFill, styles.overlay, overlay]} />}
+      {!isAndroid &&
+        OVERLAYS_BY_THEME[name]?.map((overlay) => (
+          <View
+            key={overlay.mixBlendMode}
+            style={[StyleSheet.absoluteFill, styles.overlay, overlay]}
+          />
+        ))}
     </View>
   );
 }

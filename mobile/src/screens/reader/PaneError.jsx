@@ -15,7 +15,7 @@ export function PaneMessage({ children }) {
 
 function ErrorContent({ documentRef, error, isCompact, onRetry }) {
   if (isLimitError(error)) {
-    return <OpenLimitPrompt isCompact={isCompact} />;
+    return <OpenLimitPrompt isCompact={isCompact} onQuotaReset={onRetry} />;
   }
   if (documentRef.kind === 'key' && isConnectionError(error)) {
     return (
@@ -34,9 +34,9 @@ function ErrorContent({ documentRef, error, isCompact, onRetry }) {
 }
 
 export function PaneError(props) {
-  const { documentRef, error } = props;
+  const { documentRef, error, onRetry } = props;
   if (error.code === 'answer_key_locked') {
-    return <UnlockPrompt answerKeyId={documentRef.id} />;
+    return <UnlockPrompt answerKeyId={documentRef.id} onRetry={onRetry} />;
   }
   return (
     <PaneMessage>

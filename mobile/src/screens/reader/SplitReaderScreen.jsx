@@ -3,6 +3,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ReaderFrame } from './ReaderFrame';
 import { SplitLayout } from './SplitLayout';
@@ -21,6 +22,22 @@ import { useDocument } from '../../queries/documents';
 import { useRelatedDocuments } from '../../queries/relatedDocuments';
 import { IconButton, TopBar } from '../../ui';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+
+const SCREEN_NAME = 'Side by side';
+const MIN_FULL_TITLE_WIDTH = 375;
+
+/** On a narrow screen the session moves to the subtitle, because it would be truncated. */
+function useTitleProps(document) {
+  const { width, fontScale } = useWindowDimensions();
+  if (!document) {
+    return { title: SCREEN_NAME };
+  }
+  if (width < MIN_FULL_TITLE_WIDTH * fontScale) {
+    const { course, sessionYear } = describeDocument(document);
+    return { title: course.code, subtitle: sessionYear };
+  }
+  return { title: formatCourseSession(document), subtitle: SCREEN_NAME };
+}
 
 function PanePicker({ otherDocument, onPick, onClose }) {
   return (
@@ -45,7 +62,7 @@ function SplitReader({ topRef, bottomRef }) {
   const [touchedIndex, setTouchedIndex] = useState(0);
   const [sheet, setSheet] = useState(null);
   const notesIndex = documents[touchedIndex] ? touchedIndex : 1 - touchedIndex;
-  const title = documents[0] && formatCourseSession(documents[0]);
+  const titleProps = useTitleProps(documents[0]);
   const closeSheet = () => setSheet(null);
 
   function renderPane(index) {
@@ -54,7 +71,7 @@ function SplitReader({ topRef, bottomRef }) {
         pane={panes[index]}
         document={documents[index]}
         position={index === topIndex ? 'top' : 'bottom'}
-        screenTitle={title}
+        screenTitle={documents[0] && formatCourseSession(documents[0])}
         onActivate={() => setTouchedIndex(index)}
         onReplace={() => setSheet({ name: 'picker', index })}
       />
@@ -64,8 +81,7 @@ function SplitReader({ topRef, bottomRef }) {
   return (
     <ReaderFrame>
       <TopBar
-        title={title ?? 'Side by side'}
-        subtitle={title && 'Side by side'}
+        {...titleProps}
         actions={
           <>
             <IconButton
