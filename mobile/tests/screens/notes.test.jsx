@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { buildMaterial } from '../../../dev/fakes/fixtures';
 import { UNDO_TIMEOUT_MS } from '../../src/components/NoteUndoBar';
+import { removeDownload } from '../../src/operations/downloads';
 import { AUTOSAVE_DELAY_MS } from '../../src/operations/notes';
 import { saveDocument } from '../../src/operations/savedDocuments';
 import { launchDependencies, relaunchDependencies } from '../support/dependencies';
@@ -124,6 +125,26 @@ describe('note links', () => {
     await pressControl('CSC 201 · page 4', 'link');
 
     expect(services.openDeepLink).toHaveBeenCalledWith('/reader/material/material-1?page=4');
+  });
+
+  it('opens the last page for a link past the end', async () => {
+    const { services } = await renderWithNotes(NOTES_URL, [buildNote({ ...LINK, page: 9 })]);
+    services.openDeepLink.mockImplementation((href) => router.push(href));
+
+    await pressControl('CSC 201 · page 9', 'link');
+
+    expect(await screen.findByText('PDF page 4')).toBeOnTheScreen();
+  });
+
+  it('keeps a note and its link when the download is removed', async () => {
+    const dependencies = await renderWithNotes(READER_URL, [buildNote(LINK)]);
+    await pressControl('Download');
+    await screen.findByRole('button', { name: 'Remove download' });
+
+    await act(() => removeDownload(dependencies, { kind: 'material', id: 'material-1' }));
+    await act(async () => router.navigate(NOTES_URL));
+
+    expect(await screen.findByRole('link', { name: 'CSC 201 · page 4' })).toBeVisible();
   });
 
   it('refuses page 0', async () => {
