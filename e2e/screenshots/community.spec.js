@@ -77,6 +77,8 @@ test('thread of another student', async ({ phone, server }) => {
   await openThread(phone, request);
   await captureScreen(phone, 'thread-guest');
   await captureRequestStates(phone, 'thread', `/requests/${request.id}`, /^\/requests/);
+  await phone.setIsOffline(true);
+  await captureScreen(phone, 'thread-offline');
 });
 
 test('reports and blocks', async ({ phone, server }) => {

@@ -29,6 +29,10 @@ test('queue', async ({ phone }) => {
   await phone.pressControl(/^Moderation queue/);
   await expect(phone.getControl(/^All \(/, 'tab')).toBeVisible();
   await captureScreen(phone, 'moderation-queue');
+
+  await phone.pressControl(/^Courses/, 'tab');
+  await expect(phone.page.getByRole('progressbar')).toBeHidden();
+  await captureScreen(phone, 'moderation-queue-empty');
   await captureRequestStates(phone, 'moderation-queue', '/moderation', /^\/moderation/);
 });
 
@@ -96,10 +100,15 @@ test('course suggestion', async ({ phone, server }) => {
     account: student,
     data: { courseCode: `ZOO ${phone.page.viewportSize().width}`, title: 'Animal Behaviour' },
   });
+  await captureRequestStates(phone, 'review', `/moderation/${suggestion.id}`, /^\/moderation/);
   await captureReview(phone, suggestion, 'review-course');
 
   await phone.selectOption('Department', 'Accounting');
   await phone.selectOption('Level', '300 level');
+  await phone.setIsOffline(true);
+  await captureScreen(phone, 'review-offline');
+
+  await phone.setIsOffline(false);
   await phone.pressControl('Add course');
   await expect(phone.getText(/^Approved by/)).toBeVisible();
   await captureScreen(phone, 'review-course-added');

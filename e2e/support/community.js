@@ -7,8 +7,8 @@ const DEFAULT_REQUEST_FIELDS = {
   body: 'Does anyone have the second semester paper?',
 };
 
-export function createModerator(server, displayName = 'Funke Adeyemi') {
-  return server.createAccount({ displayName, role: 'moderator' });
+export function createModerator(server) {
+  return server.createAccount({ displayName: 'Funke Adeyemi', role: 'moderator' });
 }
 
 export function postRequest(server, account, fields) {

@@ -1,6 +1,7 @@
 import { createModerator } from '../support/community';
 import { expect, test } from '../support/fixtures';
-import { publishMaterial, rejectUpload, uploadMaterial } from '../support/uploads';
+import { getPdfPage } from '../support/reader';
+import { publishMaterial, rejectUpload, uploadAnswerKey, uploadMaterial } from '../support/uploads';
 
 async function openReview(phone, item) {
   await phone.launchSignedIn(await createModerator(phone.server));
@@ -48,6 +49,19 @@ test(
     await expect(phone.getText('Shared by Former student')).toBeVisible();
   },
 );
+
+test('a moderator reads a pending key and publishes it', async ({ phone, server }) => {
+  const uploader = await createModerator(server);
+  const material = await publishMaterial(server, uploader);
+  await openReview(phone, await uploadAnswerKey(server, uploader, { materialId: material.id }));
+
+  await phone.pressControl('Read');
+  await expect(getPdfPage(phone.page, 1)).toBeVisible();
+  await phone.pressControl('Back');
+  await phone.pressControl('Approve');
+
+  await expect(phone.getControl(/^MTH 201 · .* Official key$/)).toBeVisible();
+});
 
 test('the second moderator to decide sees the first decision', async ({ phone, server }) => {
   const upload = await uploadMaterial(server, await server.createAccount());

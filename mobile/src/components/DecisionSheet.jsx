@@ -4,7 +4,7 @@ import { ReasonSheet } from './ReasonSheet';
  * Asks a moderator for the reason of `action`, and sends it through `decision`, a `useDecision`
  * mutation. It closes once the item is decided, whether by this moderator or by another.
  */
-export function DecisionSheet({ prompt, action, decision, onClose }) {
+export function DecisionSheet({ itemId, prompt, action, decision, onClose }) {
   function closeIfDecided(_, error) {
     if (!error || error.code === 'already_decided') {
       onClose();
@@ -14,8 +14,10 @@ export function DecisionSheet({ prompt, action, decision, onClose }) {
   return (
     <ReasonSheet
       {...prompt}
+      draftName={`${action}:${itemId}`}
       mutation={decision}
-      onSubmit={(reason) => decision.mutate({ action, reason }, { onSettled: closeIfDecided })}
+      variables={{ action }}
+      onSettled={closeIfDecided}
       onClose={onClose}
     />
   );

@@ -1,11 +1,13 @@
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { FormTextField } from './FormFields';
+import { useDraftForm } from './useDraftForm';
 import { getErrorText } from '../lib/errorText';
 import { Button, InlineMessage, Radio, Sheet, Text } from '../ui';
 
 const OTHER_REASON = 'Something else';
+const EMPTY_REASON = { commonReason: null, details: '' };
 // Leaves room for a common reason within the server's limit of 500 characters.
 const MAX_DETAILS_LENGTH = 400;
 
@@ -18,8 +20,8 @@ function validateReason(_, values) {
 }
 
 /**
- * Asks for one of `reasons`, free text or both, and calls `onSubmit(reason)` with them joined.
- * `mutation` supplies the busy and error states. `successContent` replaces the form once it succeeds.
+ * Asks for one of `reasons`, free text or both, and runs `mutation` with `variables` plus the
+ * joined `reason`. `successContent` then replaces the form. An unsent reason is kept as a draft.
  */
 export function ReasonSheet({
   title,
@@ -27,17 +29,24 @@ export function ReasonSheet({
   reasons,
   submitLabel,
   submitVariant = 'destructive',
+  draftName,
   mutation,
+  variables,
   successContent,
-  onSubmit,
+  onSettled,
   onClose,
 }) {
-  const { control, handleSubmit } = useForm({ defaultValues: { commonReason: null, details: '' } });
+  const { control, handleSubmit, discardDraft } = useDraftForm(draftName, EMPTY_REASON);
   const { field, fieldState } = useController({
     control,
     name: 'commonReason',
     rules: { validate: validateReason },
   });
+
+  function submitReason(values) {
+    const reason = joinReason(values);
+    mutation.mutate({ ...variables, reason }, { onSuccess: discardDraft, onSettled });
+  }
 
   if (mutation.isSuccess && successContent) {
     return (
@@ -57,7 +66,7 @@ export function ReasonSheet({
             label={submitLabel}
             variant={submitVariant}
             isBusy={mutation.isPending}
-            onPress={handleSubmit((values) => onSubmit(joinReason(values)))}
+            onPress={handleSubmit(submitReason)}
           />
         </>
       }

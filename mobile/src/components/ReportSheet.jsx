@@ -16,7 +16,9 @@ export function ReportSheet({ targetType, targetId, onClose }) {
       reasons={reasons}
       submitLabel="Send report"
       submitVariant="primary"
+      draftName={`report:${targetId}`}
       mutation={reportCreation}
+      variables={{ targetType, targetId }}
       successContent={
         <EmptyState
           icon={CircleCheck}
@@ -27,7 +29,6 @@ export function ReportSheet({ targetType, targetId, onClose }) {
           <Button label="Done" onPress={onClose} />
         </EmptyState>
       }
-      onSubmit={(reason) => reportCreation.mutate({ targetType, targetId, reason })}
       onClose={onClose}
     />
   );

@@ -2,6 +2,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 const STALE_DATA_STATUSES = [404, 409];
 
+export function invalidateQueryKeys(queryClient, queryKeys) {
+  queryKeys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+}
+
 /**
  * Returns a mutation that refetches `queryKeys` in the background after a success, and after a 404
  * or 409, which mean that the screen showed stale data.
@@ -13,7 +17,7 @@ export function useInvalidatingMutation(mutationFn, queryKeys, mutationOptions) 
     mutationFn: (variables) => mutationFn(variables),
     onSettled: (_, error) => {
       if (!error || STALE_DATA_STATUSES.includes(error.status)) {
-        queryKeys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+        invalidateQueryKeys(queryClient, queryKeys);
       }
     },
   });

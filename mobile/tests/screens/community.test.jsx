@@ -123,6 +123,19 @@ describe('a thread', () => {
     expect(screen.getByLabelText('Reply')).toHaveDisplayValue('');
   });
 
+  it('loads later pages until it shows the sent reply', async () => {
+    const sentReply = buildReply({ id: 'reply-2', body: 'I have it' });
+    const { api } = await renderThread({ api: { createReply: async () => sentReply } });
+    api.listReplies.mockImplementation(async (_, cursor) =>
+      cursor ? buildPage([sentReply]) : buildPage([buildReply()], { nextCursor: 'cursor-1' }),
+    );
+    await enterText('Reply', 'I have it');
+
+    await pressControl('Send reply');
+
+    expect(await screen.findByText('I have it')).toBeVisible();
+  });
+
   it('keeps a reply that fails, and shows why', async () => {
     await renderThread({ api: { createReply: rejectWith('timeout') } });
     await enterText('Reply', 'I have it');
@@ -220,6 +233,17 @@ describe('reports and blocks', () => {
     await pressControl('Send report');
 
     expect(screen.getByText('Choose a reason, or write your own.')).toBeOnTheScreen();
+  });
+
+  it('keeps the details of a report that is closed unsent', async () => {
+    await renderApp('/materials/material-1', { user });
+    await pressControl('Report');
+    await enterText('Details', 'Page 3 is upside down.');
+
+    await pressControl('Close');
+    await pressControl('Report');
+
+    expect(screen.getByLabelText('Details')).toHaveDisplayValue('Page 3 is upside down.');
   });
 
   it("hides a blocked student's reply", async () => {

@@ -4,7 +4,7 @@ import { AccountGate, OnlineGate } from '../../components/Gates';
 import { RestrictedUserList } from '../../components/RestrictedUserList';
 import { formatDate } from '../../lib/dates';
 import { useBlockedUsers, useUnblockUser } from '../../queries/blocks';
-import { EmptyState, Screen, TopBar } from '../../ui';
+import { Button, EmptyState, openTab, Screen, TopBar } from '../../ui';
 
 export function BlockedUsersScreen() {
   const query = useBlockedUsers();
@@ -24,7 +24,13 @@ export function BlockedUsersScreen() {
                 icon={UserRoundCheck}
                 title="Nobody is blocked"
                 message="To stop seeing someone's requests and replies, open the menu beside their name in Community."
-              />
+              >
+                <Button
+                  label="Open Community"
+                  variant="outlined"
+                  onPress={() => openTab('/community')}
+                />
+              </EmptyState>
             }
           />
         </OnlineGate>

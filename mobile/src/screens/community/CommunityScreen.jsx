@@ -21,7 +21,7 @@ function EmptyFeed({ hasFilters, onClearFilters, onAsk }) {
     <EmptyState
       icon={SearchX}
       title="No requests match"
-      message="Clear the filters to see what everyone is asking for."
+      message="Clear the filters to see every request."
     >
       <Button label="Clear filters" variant="outlined" onPress={onClearFilters} />
     </EmptyState>

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { MatchingMaterials } from './MatchingMaterials';
 import { RequestCard } from './RequestCard';
@@ -16,13 +15,13 @@ import {
   Banner,
   Button,
   InlineMessage,
-  Row,
   Screen,
   ScreenFooter,
   ScrollArea,
   SectionHeader,
   TopBar,
 } from '../../ui';
+import { FieldPair } from '../upload/FieldPair';
 
 const OWN_OPEN_REQUESTS_FILTER = { isMine: true, state: 'open' };
 
@@ -61,14 +60,10 @@ function RequestForm({ prefill }) {
     <>
       <ScrollArea gap="lg">
         <CourseSelect control={control} />
-        <Row gap="md" isWrapping>
-          <TypeSelect control={control} style={styles.halfWidthField} />
-          <SessionSelect
-            control={control}
-            emptyOptionLabel="Any session"
-            style={styles.halfWidthField}
-          />
-        </Row>
+        <FieldPair>
+          <TypeSelect control={control} />
+          <SessionSelect control={control} emptyOptionLabel="Any session" />
+        </FieldPair>
         <FormTextField
           control={control}
           name="body"
@@ -113,5 +108,3 @@ export function NewRequestScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ halfWidthField: { flexGrow: 1, flexBasis: 150 } });

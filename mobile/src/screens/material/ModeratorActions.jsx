@@ -51,6 +51,7 @@ function listActions({ id, type, status, answerKey }, openTakedownSheet) {
 function TakedownSheet({ documentRef: { kind, id }, onSuccess, onError, onClose }) {
   return (
     <DecisionSheet
+      itemId={id}
       prompt={TAKEDOWN_PROMPTS[kind]}
       action="takeDown"
       decision={useDecision(id, { onSuccess, onError })}

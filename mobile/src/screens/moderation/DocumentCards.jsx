@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Rows2 from 'lucide-react-native/icons/rows-2';
 import { StyleSheet, View } from 'react-native';
 
 import { MaterialRow } from '../../components/MaterialRow';
@@ -14,8 +13,8 @@ import {
   Button,
   Card,
   Column,
-  IconButton,
   layoutStyles,
+  LinkButton,
   Row,
   RowCard,
   Text,
@@ -52,10 +51,9 @@ function ComparisonCard({ title, document, materials }) {
           key={material.id}
           material={material}
           trailing={
-            <IconButton
-              icon={Rows2}
-              label={`Compare with ${material.title}`}
-              color="primary"
+            <LinkButton
+              label="Compare"
+              aria-label={`Compare with ${material.title}`}
               onPress={() =>
                 router.push(getSplitReaderHref({ kind: 'material', id: material.id }, document))
               }

@@ -99,6 +99,7 @@ export function ReportReview({ query, decision }) {
       <DecisionFooter query={query} decision={decision} choices={choices} />
       {isSheetOpen && (
         <DecisionSheet
+          itemId={report.id}
           prompt={TAKEDOWN_PROMPTS[report.targetType]}
           action="takeDown"
           decision={decision}

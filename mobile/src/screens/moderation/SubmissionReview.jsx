@@ -38,6 +38,7 @@ export function SubmissionReview({ query, decision }) {
       <DecisionFooter query={query} decision={decision} choices={choices} />
       {isSheetOpen && (
         <DecisionSheet
+          itemId={item.id}
           prompt={REJECTION_PROMPTS[getItemDocument(item).kind]}
           action="reject"
           decision={decision}

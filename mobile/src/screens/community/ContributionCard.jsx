@@ -1,0 +1,32 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Upload from 'lucide-react-native/icons/upload';
+
+import { usePushWithAccount } from '../../components/useRequireAccount';
+import { buildHref } from '../../lib/routes';
+import { IconTile, ListRow, RowCard } from '../../ui';
+
+export function ContributionCard({ request: { id: requestId, courseCode, type, year, state } }) {
+  const pushWithAccount = usePushWithAccount();
+  const uploadHref = buildHref('/uploads/new', { courseCode, type, sessionYear: year, requestId });
+  if (state === 'closed') {
+    return null;
+  }
+  return (
+    <RowCard>
+      {state === 'open' && (
+        <ListRow
+          leading={<IconTile icon={Upload} />}
+          title="Upload this material"
+          subtitle="Linked here once it's approved"
+          onPress={() => pushWithAccount(uploadHref)}
+        />
+      )}
+      <ListRow
+        leading={<IconTile icon={PencilLine} />}
+        title="Share a solution"
+        subtitle="A PDF or photos of your working"
+        onPress={() => pushWithAccount(buildHref('/solutions/new', { requestId }))}
+      />
+    </RowCard>
+  );
+}
