@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.accounts.models import User
+from pastwise.accounts.service import lock_user
 from pastwise.community.models import UserBlock
 from pastwise.community.schemas import BlockResponse
 from pastwise.core.errors import InvalidInputError, NotFoundError
@@ -16,6 +17,7 @@ from pastwise.core.pagination import Page, fetch_page_by_time
 async def block_user(db_session: AsyncSession, user_id: uuid.UUID, blocker: User) -> None:
     if user_id == blocker.id:
         raise InvalidInputError("cannot_block_self", "userId must differ from the caller's id")
+    await lock_user(db_session, blocker)
     if not await db_session.get(User, user_id, with_for_update={"read": True, "key_share": True}):
         raise NotFoundError("user_not_found", f"no user has id {user_id}")
     await db_session.execute(

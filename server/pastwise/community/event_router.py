@@ -9,12 +9,10 @@ from dataclasses import dataclass, field
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from pydantic import Field, ValidationError
 from sqlalchemy import select
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from pastwise.accounts.tokens import authenticate_token
 from pastwise.community.visibility import has_blocked
-from pastwise.core.database import AppSessionFactory, SessionFactory
+from pastwise.core.database import DATABASE_OUTAGE_ERRORS, AppSessionFactory, SessionFactory
 from pastwise.core.errors import UnauthorizedError
 from pastwise.core.event_listener import EventListener, Subscription, run_event_listener
 from pastwise.core.events import Event, EventEnvelope, EventType
@@ -89,7 +87,7 @@ class EventConnection:
             close_code = INVALID_TOKEN_CLOSE_CODE
         except* (ValidationError, TimeoutError):
             close_code = status.WS_1008_POLICY_VIOLATION
-        except* (OperationalError, PoolTimeoutError):
+        except* DATABASE_OUTAGE_ERRORS:
             close_code = status.WS_1013_TRY_AGAIN_LATER
         except* WebSocketDisconnect:
             close_code = None

@@ -6,8 +6,10 @@ from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.accounts.models import User
+from pastwise.accounts.service import lock_user
 from pastwise.catalogue.models import Submission
 from pastwise.community.models import Post
+from pastwise.core.advisory_locks import acquire_lock
 from pastwise.core.events import Event, EventType, publish_event
 from pastwise.moderation.models import DecisionAction, ModerationDecision, Ticket
 
@@ -16,8 +18,7 @@ DecisionTarget = Submission | Post | Ticket | User
 
 async def lock_decisions(db_session: AsyncSession) -> None:
     """Run decisions one at a time. One can change many rows, so row locks alone could deadlock."""
-    lock_id = func.hashtextextended("moderation_decisions", 0)
-    await db_session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    await acquire_lock(db_session, "moderation_decisions")
 
 
 def get_affected_user_id(target: DecisionTarget) -> uuid.UUID | None:
@@ -34,6 +35,7 @@ async def record_decision(
     reason: str | None = None,
 ) -> None:
     """Log the action and, if it changes a submission's status, tell the author."""
+    await lock_user(db_session, moderator)
     affected_user_id = get_affected_user_id(target)
     is_status_change = isinstance(target, Submission) and action != DecisionAction.EDIT
     should_notify = is_status_change and affected_user_id not in (None, moderator.id)

@@ -59,4 +59,5 @@ async def take_down_item(
     target_model = MODELS_BY_TARGET_TYPE[item.target_type]
     target: ReportTarget = await lock_item(db_session, item.target_id, [target_model])
     await take_down_target(db_session, target, reason, moderator)
-    await record_decision(db_session, moderator, DecisionAction.TAKE_DOWN, item, reason)
+    # Only the target's decision has the reason, because account deletion erases it there.
+    await record_decision(db_session, moderator, DecisionAction.TAKE_DOWN, item)

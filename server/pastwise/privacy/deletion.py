@@ -16,6 +16,8 @@ from pastwise.storage.file_storage import FileStorage
 from pastwise.storage.service import delete_document
 from pastwise.usage.service import anonymize_user_grants
 
+ERASED_REASON = "The reason was erased when its uploader deleted their account."
+
 SubmissionType = TypeVar("SubmissionType", bound=Submission)
 
 
@@ -66,6 +68,19 @@ async def delete_unpublished_key(db_session: AsyncSession, answer_key: AnswerKey
     await db_session.execute(update(AnswerKey).filter_by(id=successor_id).values(replaces_id=None))
 
 
+async def erase_moderation_reasons(db_session: AsyncSession, user: User) -> None:
+    """Erase the reasons that outlive `user`, because they are free text that can name the user."""
+    await db_session.execute(
+        update(ModerationDecision).filter_by(affected_user_id=user.id).values(reason=None)
+    )
+    for model in (Material, AnswerKey):
+        await db_session.execute(
+            update(model)
+            .where(model.author_id == user.id, model.reject_reason.is_not(None))
+            .values(reject_reason=ERASED_REASON)
+        )
+
+
 async def delete_account(
     db_session: AsyncSession, settings: Settings, file_storage: FileStorage, user: User
 ) -> None:
@@ -77,8 +92,5 @@ async def delete_account(
             await db_session.delete(submission)
         await delete_document(db_session, file_storage, submission.document)
     await anonymize_user_grants(db_session, settings, user)
-    # A reason is free text that can name the user.
-    await db_session.execute(
-        update(ModerationDecision).filter_by(affected_user_id=user.id).values(reason=None)
-    )
+    await erase_moderation_reasons(db_session, user)
     await db_session.execute(delete(User).filter_by(id=user.id))

@@ -7,8 +7,12 @@ from sqlalchemy import exists, select
 from pastwise.accounts.models import User
 from pastwise.billing.models import Entitlement
 from pastwise.catalogue.models import AnswerKey, Material, Solution
+from pastwise.community.blocks import block_user
 from pastwise.community.models import MaterialRequest, Reply
 from pastwise.core.clock import get_current_time
+from pastwise.core.errors import UnauthorizedError
+from pastwise.moderation.decisions import record_decision
+from pastwise.moderation.models import DecisionAction, Report
 from pastwise.privacy import deletion
 from pastwise.storage.models import Document
 from tests.billing.entitlement_factory import create_key_purchase, create_subscription
@@ -114,6 +118,40 @@ async def test_buyer_keeps_a_key_after_a_takedown_and_its_authors_deletion(
     assert response.status_code == 200
 
 
+async def test_takedown_reason_of_a_retained_submission_is_erased(
+    delete_account, db_session, factory, user
+):
+    columns = {
+        "author": user,
+        "status": "rejected",
+        "taken_down_at": get_current_time(),
+        "reject_reason": f"{user.display_name} copied this.",
+    }
+    await factory.create_answer_key(await factory.create_material(**columns), **columns)
+
+    await delete_account()
+
+    assert await find_tables_containing(db_session, user.display_name) == set()
+
+
+async def test_reason_of_a_takedown_through_a_report_is_erased(
+    delete_account, client, db_session, factory, user, other_user
+):
+    report = await factory.save_row(
+        Report(reporter_id=other_user.id, user_id=user.id, reason="Spam")
+    )
+    response = await client.post(
+        f"/moderation/{report.id}/take-down",
+        json={"reason": f"{user.display_name} posted spam."},
+        headers=await factory.create_headers(await factory.create_moderator()),
+    )
+    response.raise_for_status()
+
+    await delete_account()
+
+    assert await find_tables_containing(db_session, user.display_name) == set()
+
+
 async def test_taken_down_material_is_deleted_with_its_unpublished_keys(
     delete_account, factory, user, other_user
 ):
@@ -191,3 +229,21 @@ async def test_requests_concurrent_with_the_deletion_succeed_or_return_401(
 
     assert {response.status_code for response in responses} <= {200, 204, 401}
     assert await factory.list_rows(User) == []
+
+
+async def test_block_by_a_just_deleted_user_is_unauthorized(
+    delete_account, db_session, user, other_user
+):
+    await delete_account()
+
+    with pytest.raises(UnauthorizedError):
+        await block_user(db_session, other_user.id, user)
+
+
+async def test_decision_by_a_just_deleted_user_is_unauthorized(
+    delete_account, db_session, user, other_user
+):
+    await delete_account()
+
+    with pytest.raises(UnauthorizedError):
+        await record_decision(db_session, user, DecisionAction.SUSPEND, other_user)
