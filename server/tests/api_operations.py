@@ -8,6 +8,12 @@ from dev.api_process import SERVER_DIRECTORY
 OPENAPI_DOCUMENT = json.loads((SERVER_DIRECTORY / "openapi.json").read_text(encoding="utf-8"))
 
 
+def resolve_schema(schema):
+    if "$ref" not in schema:
+        return schema
+    return OPENAPI_DOCUMENT["components"]["schemas"][schema["$ref"].split("/")[-1]]
+
+
 @dataclass(frozen=True)
 class Operation:
     method: str
@@ -23,19 +29,15 @@ class Operation:
 
     @property
     def body_schema(self):
-        return self.definition["requestBody"]["content"][self.media_type]["schema"]
+        return resolve_schema(self.definition["requestBody"]["content"][self.media_type]["schema"])
 
-    def list_parameters(self, location):
-        parameters = self.definition.get("parameters", [])
-        return [parameter for parameter in parameters if parameter["in"] == location]
-
-
-def list_operations(openapi_document):
-    return [
-        Operation(method.upper(), path, definition)
-        for path, definitions in openapi_document["paths"].items()
-        for method, definition in definitions.items()
-    ]
+    @property
+    def parameters(self):
+        return self.definition.get("parameters", [])
 
 
-OPERATIONS = list_operations(OPENAPI_DOCUMENT)
+OPERATIONS = [
+    Operation(method.upper(), path, definition)
+    for path, definitions in OPENAPI_DOCUMENT["paths"].items()
+    for method, definition in definitions.items()
+]

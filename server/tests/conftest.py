@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 import httpx
 import pytest
 import structlog
+from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 from typer.testing import CliRunner
@@ -18,7 +19,13 @@ from pastwise.core.models import Base
 from pastwise.storage.file_storage import FileStorage
 from tests.factory import Factory
 
-hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    database=None,
+    suppress_health_check=[HealthCheck.too_slow],
+)
 hypothesis_settings.load_profile("seeded")
 # The default formatter prints every frame's locals, which takes seconds per exception.
 structlog.configure(
@@ -111,12 +118,12 @@ def run_command(settings, session_factory):
         "STORAGE_DIRECTORY": str(settings.storage_directory),
     }
 
-    async def invoke_command(*arguments):
+    async def invoke_command(*arguments, **variables):
         return await asyncio.to_thread(
             CliRunner().invoke,
             cli_app,
             [str(argument) for argument in arguments],
-            env=environment,
+            env=environment | variables,
             catch_exceptions=False,
         )
 

@@ -1,26 +1,29 @@
 """Generates a request as `{location: {name: value}}`, valid or with odd values in it."""
 
-import copy
 import uuid
 
 from hypothesis import strategies as st
 
 from pastwise.core.pagination import encode_cursor
-from tests.api_operations import OPENAPI_DOCUMENT
+from tests.api_operations import resolve_schema
 
 NIL_UUID = str(uuid.UUID(int=0))
 ODD_TIMES = ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"]
+# PostgreSQL or its driver raises an error for each of these in some column type.
+UNSTORABLE_VALUES = ["CSC\x00201", "\ud800", "a" * 5000, 2**63]
 ODD_VALUES = st.one_of(
-    st.sampled_from(["", " ", "\x00", "CSC\x00201", "\ud800", "\r\n", "\u202e", "\u0301", "😀"]),
+    st.sampled_from(UNSTORABLE_VALUES),
+    st.sampled_from(["", " ", "\x00", "\r\n", "\u202e", "\u0301", "😀"]),
     st.sampled_from(["%", "\\", "'", '"', "a:* & !(", "{0}", "../..", "²⁰¹", "٢٠٢٣/٢٠٢٤"]),
-    st.sampled_from(["a" * 5000, "ﷺ" * 40, "a " * 100, "9999/0000", "0000/0001", NIL_UUID]),
-    st.sampled_from([0, -1, 2**31, 2**63, 10**400, 0.5, float("nan"), None, True, [], [[]], {}]),
+    st.sampled_from(["ﷺ" * 40, "a " * 100, "9999/0000", "0000/0001", NIL_UUID]),
+    st.sampled_from([0, -1, 2**31, 10**400, 0.5, float("nan"), None, True, [], [[]], {}]),
     st.text(),
 )
 ODD_CURSORS = [
-    encode_cursor(*prefix, odd_time, NIL_UUID)
-    for prefix in ([], [0], [2**63])
-    for odd_time in ODD_TIMES
+    *(encode_cursor(odd_time, NIL_UUID) for odd_time in ODD_TIMES),
+    *(encode_cursor(count, ODD_TIMES[0], NIL_UUID) for count in (0, 2**63)),
+    *(encode_cursor(True, text) for text in ("%", "\x00")),
+    *(encode_cursor(1, 0, text, True, NIL_UUID) for text in ("%", "\x00")),
 ]
 
 
@@ -36,10 +39,8 @@ def build_object_strategy(schemas_by_name, required_names, known_values):
 
 
 def build_value_strategy(schema, known_values):
+    schema = resolve_schema(schema)
     match schema:
-        case {"$ref": reference}:
-            component = OPENAPI_DOCUMENT["components"]["schemas"][reference.split("/")[-1]]
-            return build_value_strategy(component, known_values)
         case {"anyOf": [non_null_schema, {"type": "null"}]}:
             return build_value_strategy(non_null_schema, known_values)
         case {"properties": properties}:
@@ -61,7 +62,7 @@ def build_valid_request_strategy(operation, known_values):
     """`known_values` maps a parameter or field name to values that the database knows."""
     strategies = {}
     for location in ("path", "query", "header"):
-        parameters = operation.list_parameters(location)
+        parameters = [item for item in operation.parameters if item["in"] == location]
         strategies[location] = build_object_strategy(
             {parameter["name"]: parameter["schema"] for parameter in parameters},
             [parameter["name"] for parameter in parameters if parameter["required"]],
@@ -72,23 +73,33 @@ def build_valid_request_strategy(operation, known_values):
     return st.fixed_dictionaries(strategies)
 
 
-def list_fields(values):
-    """Return `(dictionary, name)` for each field of `values`, nested ones included."""
-    fields = []
-    for name, value in values.items():
-        fields.append((values, name))
-        if isinstance(value, dict):
-            fields += list_fields(value)
-    return fields
+def list_property_paths(schema, parent_path):
+    paths = []
+    for name, property_schema in resolve_schema(schema).get("properties", {}).items():
+        paths += [(*parent_path, name), *list_property_paths(property_schema, (*parent_path, name))]
+    return paths
 
 
-@st.composite
-def insert_odd_values(draw, valid_request):
-    """Replace few fields, so that the others carry the request past validation."""
-    request = copy.deepcopy(valid_request)
-    fields = [field for values in request.values() for field in list_fields(values)]
-    replacement_count = draw(st.sampled_from([0, 1, 1, 2])) if fields else 0
-    for _ in range(replacement_count):
-        values, name = draw(st.sampled_from(fields))
-        values[name] = draw(ODD_VALUES)
-    return request
+def list_field_paths(operation):
+    """Return the keys that lead to each field, such as `("body", "receipt", "token")`."""
+    paths = [(parameter["in"], parameter["name"]) for parameter in operation.parameters]
+    if operation.media_type:
+        paths += list_property_paths(operation.body_schema, ("body",))
+    return paths
+
+
+def replace_field(values, field_path, value):
+    name, *nested_path = field_path
+    return values | {
+        name: replace_field(values[name], nested_path, value) if nested_path else value
+    }
+
+
+def build_odd_request_strategy(operation, known_values):
+    """Replace at most one field, so that the others carry the request past validation."""
+    requests = build_valid_request_strategy(operation, known_values)
+    if field_paths := list_field_paths(operation):
+        return (
+            st.builds(replace_field, requests, st.sampled_from(field_paths), ODD_VALUES) | requests
+        )
+    return requests

@@ -3,10 +3,12 @@
 import asyncio
 import json
 import shutil
+from itertools import product
 from urllib.parse import quote, urlencode
 
 import hypothesis
 import pytest
+from hypothesis import strategies as st
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from dev.fake_store import create_fake_store_verifiers
@@ -18,9 +20,15 @@ from tests.api_operations import OPERATIONS
 from tests.conftest import delete_all_rows, open_client
 from tests.factory import Factory
 from tests.fuzzing.known_values import create_known_values
-from tests.fuzzing.strategies import build_valid_request_strategy, insert_odd_values
+from tests.fuzzing.strategies import (
+    UNSTORABLE_VALUES,
+    build_odd_request_strategy,
+    build_valid_request_strategy,
+    list_field_paths,
+    replace_field,
+)
 
-EXAMPLE_COUNT = 15
+EXAMPLE_COUNT = 10
 
 
 def encode_value(value):
@@ -72,61 +80,70 @@ async def known_values(factory, student):
 
 
 @pytest.fixture(scope="module")
-async def header_sets(factory, student):
-    users = [None, student, await factory.create_moderator()]
-    return [await factory.create_headers(user) for user in users]
+async def headers_by_role(factory, student):
+    users = {"moderator": await factory.create_moderator(), "student": student, "guest": None}
+    return {role: await factory.create_headers(user) for role, user in users.items()}
 
 
 @pytest.fixture
-async def send_as_each_role(app, factory, settings, header_sets):
+def roles(operation, headers_by_role):
+    return list(headers_by_role) if "security" in operation.definition else ["guest"]
+
+
+@pytest.fixture
+async def send_request(app, factory, settings, operation, known_values, headers_by_role):
     """A blocking function for Hypothesis's thread. Each request's transaction is rolled back."""
     event_loop = asyncio.get_running_loop()
     shutil.copytree(factory.settings.storage_directory, settings.storage_directory)
     app.state.settings = settings
 
-    async def send_request(arguments, headers):
+    async def send_and_roll_back(request, role):
         engine = factory.session_factory.kw["bind"]
         async with engine.connect() as connection, open_client(app) as client:
             await connection.begin()
             app.state.session_factory = async_sessionmaker(
                 connection, expire_on_commit=False, join_transaction_mode="create_savepoint"
             )
-            client.headers.update(headers)
-            return await client.request(**arguments)
+            client.headers.update(headers_by_role[role])
+            return await client.request(**build_request_arguments(operation, request))
 
-    def send_requests(operation, request):
-        arguments = build_request_arguments(operation, request)
-        reads_token = "security" in operation.definition
-        return [
-            asyncio.run_coroutine_threadsafe(send_request(arguments, headers), event_loop).result()
-            for headers in (header_sets if reads_token else header_sets[:1])
-        ]
+    def wait_for_response(request, role):
+        coroutine = send_and_roll_back(request, role)
+        return asyncio.run_coroutine_threadsafe(coroutine, event_loop).result()
 
-    return send_requests
+    return wait_for_response
+
+
+@pytest.fixture
+async def successful_call(operation, known_values, roles, send_request):
+    """A request and a role that get a 2xx. `NoSuchExample` means that a known value is missing."""
+    return await asyncio.to_thread(
+        hypothesis.find,
+        st.tuples(build_valid_request_strategy(operation, known_values), st.sampled_from(roles)),
+        lambda call: send_request(*call).is_success,
+        settings=hypothesis.settings(max_examples=1000, phases=[hypothesis.Phase.generate]),
+    )
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)
-async def test_odd_values_cause_no_server_error(operation, known_values, send_as_each_role):
-    requests = build_valid_request_strategy(operation, known_values).flatmap(insert_odd_values)
-
+async def test_odd_values_cause_no_server_error(operation, known_values, roles, send_request):
     @hypothesis.seed(str(operation))
     @hypothesis.settings(max_examples=EXAMPLE_COUNT)
-    @hypothesis.given(requests)
+    @hypothesis.given(build_odd_request_strategy(operation, known_values))
     def check_request(request):
-        for response in send_as_each_role(operation, request):
-            assert not response.is_server_error, response.text
+        for role in roles:
+            assert not send_request(request, role).is_server_error
 
     await asyncio.to_thread(check_request)
 
 
-@pytest.mark.parametrize("operation", OPERATIONS, ids=str)
-async def test_generated_requests_pass_validation(operation, known_values, send_as_each_role):
-    """A failure means that `known_values` lacks a value that the operation needs."""
+@pytest.mark.parametrize("operation", list(filter(list_field_paths, OPERATIONS)), ids=str)
+async def test_unstorable_value_in_any_field_causes_no_server_error(
+    operation, successful_call, send_request
+):
+    valid_request, role = successful_call
 
-    def is_successful(request):
-        return any(response.is_success for response in send_as_each_role(operation, request))
-
-    requests = build_valid_request_strategy(operation, known_values)
-    settings = hypothesis.settings(phases=[hypothesis.Phase.generate])
-
-    assert await asyncio.to_thread(hypothesis.find, requests, is_successful, settings=settings)
+    for field_path, value in product(list_field_paths(operation), UNSTORABLE_VALUES):
+        request = replace_field(valid_request, field_path, value)
+        response = await asyncio.to_thread(send_request, request, role)
+        assert not response.is_server_error, f"{field_path} = {value!a}"

@@ -24,12 +24,12 @@ from tests.sample_files import (
 def compress_content(tmp_path):
     """Return the compressed PDF, or None if the original would be served."""
 
-    def compress(content):
+    def compress_pdf(content):
         pdf_path, output_path = tmp_path / "original.pdf", tmp_path / "compressed.pdf"
         pdf_path.write_bytes(content)
         return write_compressed_pdf(pdf_path, output_path) and output_path.read_bytes()
 
-    return compress
+    return compress_pdf
 
 
 def join_pdfs(*contents):
