@@ -1,5 +1,6 @@
-import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
 
 import { buildFakeReceipt } from '../../dev/fakes/billing';
 import { SUBSCRIPTION_PRODUCT_ID } from '../../mobile/src/lib/billing';

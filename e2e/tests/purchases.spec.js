@@ -78,7 +78,10 @@ test(
     await phone.pressControl('Read');
     await phone.pressControl('Reading theme');
     await phone.getControl('Dark', 'radio').check();
-    await phone.page.goto('/library');
+    await phone.pressControl('Close');
+    await phone.pressControl('Back');
+    await phone.pressControl('Back');
+    await phone.openTab('Library');
     await expect(phone.getControl(/Official key/).first()).toBeVisible();
 
     await changePurchase(phone, 'Expire');

@@ -44,6 +44,15 @@ async function returnToForeground() {
   await advanceTime();
 }
 
+/** Returns to the foreground after the grace period, with the server unreachable. */
+async function renderUnverifiedSubscriber(url) {
+  const dependencies = await renderSignedIn(url, { entitlements: [buildSubscription()] });
+  dependencies.api.listEntitlements.mockImplementation(rejectWith('network_error'));
+  jest.setSystemTime(new Date('2027-02-20T18:00:00Z'));
+  await returnToForeground();
+  return dependencies;
+}
+
 describe('the paywall', () => {
   it.each([
     ['key', /Just this key/],
@@ -152,11 +161,7 @@ describe('the paywall', () => {
   });
 
   it('asks a subscriber past the grace period to connect instead of paying again', async () => {
-    const { api } = await renderSignedIn('/paywall', { entitlements: [buildSubscription()] });
-    api.listEntitlements.mockImplementation(rejectWith('network_error'));
-    jest.setSystemTime(new Date('2027-02-20T18:00:00Z'));
-
-    await returnToForeground();
+    await renderUnverifiedSubscriber('/paywall');
 
     expect(screen.getByRole('heading', { name: 'Confirm your subscription' })).toBeVisible();
   });
@@ -202,6 +207,37 @@ describe('the answer key card', () => {
     await returnToForeground();
 
     expect(await screen.findByRole('button', { name: 'Unlock key for ₦500' })).toBeVisible();
+  });
+});
+
+describe('the unlock prompt', () => {
+  const readerUrl = '/reader/key/key-1';
+
+  it('does not offer a taken-down key', async () => {
+    await renderSignedIn(readerUrl, {
+      api: { getAnswerKey: rejectWith('answer_key_not_found', 404) },
+    });
+
+    expect(await screen.findByRole('heading', { name: 'No longer on sale' })).toBeVisible();
+  });
+
+  it('shows the key once the server confirms a renewal after the grace period', async () => {
+    const { api } = await renderUnverifiedSubscriber(readerUrl);
+    const renewal = buildSubscription({ expiresAt: '2027-03-07T18:00:00Z' });
+    api.listEntitlements.mockImplementation(respondWithEntitlements([renewal]));
+
+    await pressControl('Check now');
+
+    expect(await screen.findByText('PDF page 1')).toBeVisible();
+  });
+
+  it('asks a subscriber whose token expired to sign in', async () => {
+    const { stores } = await renderUnverifiedSubscriber(readerUrl);
+
+    act(() => stores.session.getState().updateSession({ token: null }));
+    await advanceTime();
+
+    expect(screen.getByText('Sign in again to use what you paid for.')).toBeVisible();
   });
 });
 

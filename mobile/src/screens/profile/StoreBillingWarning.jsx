@@ -20,7 +20,7 @@ export function StoreBillingWarning() {
   return (
     <>
       <Banner
-        text={`Deleting your account doesn't cancel Pastwise Plus. Unless you cancel it there, ${storeName} keeps billing you.`}
+        text={`Deleting your account doesn't cancel Pastwise Plus. Unless you cancel it first, ${storeName} keeps billing you.`}
       />
       <Button
         label={`Cancel in ${storeName}`}
