@@ -24,6 +24,40 @@ test('home of a new guest', async ({ phone }) => {
   await captureRequestStates(phone, 'home', '/', /^\/(trending|usage)/);
 });
 
+test('home of a regular reader', async ({ phone, server }) => {
+  await phone.launchSignedIn();
+  await phone.pressControl('Profile');
+  await phone.pressControl(/^Faculty and level/);
+  await phone.selectOption('Faculty', 'Science');
+  await phone.selectOption('Level', '200 level');
+  await phone.pressControl('Save');
+  await expect(phone.getControl(/Science, 200 level/)).toBeVisible();
+  for (const course of ['MTH 201', 'CSC 201']) {
+    const { id, pageCount } = await server.findMaterial({ course, type: 'past_question' });
+    await phone.page.goto(`/reader/material/${id}?page=2`);
+    await expect(phone.getText(`2 of ${pageCount}`)).toBeVisible();
+    await phone.pressControl('Back');
+    await phone.waitForHome();
+  }
+
+  await phone.pressControl(/^Add your courses/);
+  for (const course of ['CSC 201', 'MTH 201', 'GST 212']) {
+    await phone.pressControl('Add a course');
+    await phone.page.getByRole('searchbox').fill(course);
+    await phone.pressControl(new RegExp(`^${course}`), 'radio');
+    await expect(phone.getControl(`Unpin ${course}`)).toBeVisible();
+  }
+  await captureScreen(phone, 'home-my-courses');
+
+  await phone.pressControl('Done');
+  await captureScreen(phone, 'home');
+
+  await phone.setIsOffline(true);
+  await phone.page.reload();
+  await expect(phone.getControl('Open your downloads')).toBeVisible();
+  await captureScreen(phone, 'home-offline');
+});
+
 test('home with a long name', async ({ phone, server }) => {
   await phone.launchSignedIn(await server.createAccount({ displayName: LONG_NAME }));
   await expect(phone.getControl('See all')).toBeVisible();
@@ -55,6 +89,19 @@ test('search', async ({ phone }) => {
   await expect(phone.getControl(/^CSC 201/, 'radio')).toBeVisible();
   await captureScreen(phone, 'search-course-filter');
   await captureRequestStates(phone, 'search', '/search', /^\/materials/);
+});
+
+test('search offline', async ({ phone, server }) => {
+  await phone.launchAsGuest();
+  await phone.page.goto(`/materials/${(await server.findPastQuestion()).id}`);
+  await phone.pressControl('Download');
+  await expect(phone.getText('Downloaded')).toBeVisible();
+  await phone.setIsOffline(true);
+  await captureScreen(phone, 'material-offline');
+
+  await phone.pressControl('Back');
+  await phone.searchMaterials('csc201');
+  await captureScreen(phone, 'search-offline');
 });
 
 test('material', async ({ phone, server }) => {
