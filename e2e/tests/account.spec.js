@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 
 test('a new student signs up and lands on Home', async ({ phone }) => {
@@ -25,9 +26,10 @@ test('sign-in returns to the action that it interrupted', async ({ phone, server
   await expect(phone.page).toHaveURL('/requests/new');
 });
 
-test('a revoked token leads to sign-in at the next launch', async ({ phone, server }) => {
+test('a revoked token leads to sign-in', async ({ phone, server }) => {
   const account = await phone.launchSignedIn();
-  await phone.page.goto('about:blank');
+  // Closes the app, so that the next launch meets the 401.
+  await phone.page.goto(`${API_URL}/health`);
   await server.sendRequest('DELETE', '/me', { account });
 
   await phone.page.goto('/');
