@@ -15,18 +15,22 @@ export function PdfView({ ref, uri, initialPage, onLoad, onPageChange, onTap, on
   const [initialProps] = useState({ source: { uri }, page: initialPage });
   const pdfRef = useRef(null);
   const pageRef = useRef(initialPage);
+  const requestedPageRef = useRef(initialPage);
   const isTouchedSinceLayoutRef = useRef(false);
 
   function goToPage(page) {
     pageRef.current = page;
+    requestedPageRef.current = page;
     pdfRef.current.setPage(page);
   }
 
   useImperativeHandle(ref, () => ({ goToPage }));
 
   function handlePageChanged(page) {
-    // The library can report page 1 by itself after a load or a rotation.
-    if (page === 1 && pageRef.current !== 1 && !isTouchedSinceLayoutRef.current) {
+    // After a load or a resize, the library can move by itself to page 1 or, on iOS, back to the
+    // page that was last requested.
+    const isResetPage = page === 1 || page === requestedPageRef.current;
+    if (isResetPage && page !== pageRef.current && !isTouchedSinceLayoutRef.current) {
       goToPage(pageRef.current);
     } else {
       pageRef.current = page;

@@ -57,7 +57,15 @@ export function BottomBar({ tabs, activeName, onSelect, actionLabel, onAction })
   return (
     <View
       role="tablist"
-      style={[styles.bar, { height: BAR_HEIGHT + insets.bottom, paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        {
+          height: BAR_HEIGHT + insets.bottom,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       {layoutsByName[activeName] && <ActivePill layout={layoutsByName[activeName]} />}
       {tabs.slice(0, centreIndex).map(renderTab)}

@@ -31,8 +31,8 @@ function usePanelLayout(anchorRef, contentHeight) {
   if (anchor === null) {
     return { opacity: 0 };
   }
-  const bottomInset = Math.max(insets.bottom, keyboardHeight);
-  return getPanelLayout({ anchor, windowSize, topInset: insets.top, bottomInset, contentHeight });
+  const bottom = Math.max(insets.bottom, keyboardHeight);
+  return getPanelLayout({ anchor, windowSize, insets: { ...insets, bottom }, contentHeight });
 }
 
 function OptionRow({ option, isSelected, onPress }) {

@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -5,10 +7,15 @@ import { layoutStyles } from './Layout';
 import { useTiming } from './motion';
 import { useTheme } from './theme';
 
-/** A layer above the screen that a tap outside, or Android's back button, closes. */
+/** A layer above the screen that a tap outside, Android's back button or navigation closes. */
 export function Overlay({ label, hasScrim = false, onClose, children }) {
   const { colors } = useTheme();
   const opacity = useTiming(1, { fromValue: 0 });
+  const navigation = useNavigation();
+
+  // A 401 or a deep link can open another screen, which an iOS modal would continue to cover.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <Modal
       transparent

@@ -7,9 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, useTheme } from './theme';
 import { spacing } from './tokens';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
-/** The root of a route. It shrinks above the keyboard, so a `ScreenFooter` stays visible. */
-export function Screen({ statusBarStyle, children }) {
+/**
+ * The root of a route, which starts at the top of the window. While focused, it shrinks above the
+ * keyboard, so a `ScreenFooter` stays visible.
+ */
+export function Screen({ statusBarStyle, isKeyboardAvoiding = true, children }) {
   const styles = useStyles();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
@@ -17,7 +21,7 @@ export function Screen({ statusBarStyle, children }) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      automaticOffset
+      enabled={isKeyboardAvoiding && isFocused}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {isFocused && <StatusBar style={statusBarStyle ?? theme.statusBarStyle} />}
@@ -65,9 +69,11 @@ export function useScrollProps(onRefresh) {
 /** Scrolling content with the screen's gutters and a gap between children. */
 export function ScrollArea({ gap = 'md', onRefresh, children }) {
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
+  const focusedInputProps = useFocusedInputScroll();
   return (
     <ScrollView
       {...scrollProps}
+      {...focusedInputProps}
       contentContainerStyle={[contentContainerStyle, { flexGrow: 1, gap: spacing[gap] }]}
     >
       {children}

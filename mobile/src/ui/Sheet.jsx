@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { Animated, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from './Button';
 import { IconTile } from './Icon';
@@ -13,6 +14,7 @@ import { useBottomInset } from './Screen';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { radii, spacing } from './tokens';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const ENTRY_OFFSET = 240;
 
@@ -22,11 +24,17 @@ const ENTRY_OFFSET = 240;
  */
 export function Sheet({ title, onClose, footer, isFullHeight = false, children }) {
   const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const focusedInputProps = useFocusedInputScroll();
   const translateY = useMovement(0, { fromValue: ENTRY_OFFSET });
   return (
     <Overlay label={title} hasScrim onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.frame}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
         <Animated.View
           style={[
             styles.sheet,
@@ -44,7 +52,11 @@ export function Sheet({ title, onClose, footer, isFullHeight = false, children }
           {isFullHeight ? (
             <View style={styles.fullHeightBody}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              {...focusedInputProps}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
               {children}
             </ScrollView>
           )}

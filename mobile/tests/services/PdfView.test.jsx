@@ -82,6 +82,18 @@ describe('PdfView', () => {
     expect(mockSetPage).toHaveBeenCalledWith(6);
   });
 
+  it('restores the page after a resize returns the view to the last requested page', () => {
+    const { onPageChange } = renderPdfView();
+    emitEvent('touchStart');
+    emitEvent('pageChanged', 8, 9);
+
+    emitEvent('layout');
+    emitEvent('pageChanged', 3, 9);
+
+    expect(onPageChange.mock.calls).toEqual([[8]]);
+    expect(mockSetPage).toHaveBeenCalledWith(8);
+  });
+
   it('reports page 1 when the student scrolls to it', () => {
     const { onPageChange } = renderPdfView();
 

@@ -1,11 +1,10 @@
 import { getPanelLayout } from '../../src/ui/panelLayout';
 
-function getLayout(anchor, bottomInset = 0) {
+function getLayout(anchor, insets) {
   return getPanelLayout({
     anchor: { x: 16, width: 358, height: 46, ...anchor },
     windowSize: { width: 390, height: 844 },
-    topInset: 24,
-    bottomInset,
+    insets: { top: 24, right: 0, bottom: 0, left: 0, ...insets },
     contentHeight: 260,
   });
 }
@@ -20,10 +19,14 @@ describe('getPanelLayout', () => {
   });
 
   it('stays above a keyboard that covers its anchor', () => {
-    expect(getLayout({ y: 700 }, 300)).toMatchObject({ bottom: 312 });
+    expect(getLayout({ y: 700 }, { bottom: 300 })).toMatchObject({ bottom: 312 });
   });
 
   it('stays inside the window beside a narrow anchor at its edge', () => {
     expect(getLayout({ x: 320, y: 100, width: 60 })).toMatchObject({ left: 98, width: 280 });
+  });
+
+  it('stays clear of a navigation bar at the side', () => {
+    expect(getLayout({ x: 270, y: 100, width: 60 }, { right: 48 })).toMatchObject({ left: 50 });
   });
 });

@@ -31,6 +31,17 @@ export function PageSlider({ page, pageCount, bookmarks, onChange }) {
   const [draggedPage, setDraggedPage] = useState(null);
   const displayedPage = draggedPage ?? page;
   const bookmarkLabel = bookmarks.find((bookmark) => bookmark.page === displayedPage)?.label;
+
+  function handleValueChange(value) {
+    const targetPage = Math.round(value);
+    if (draggedPage !== null) {
+      setDraggedPage(targetPage);
+    } else if (targetPage !== page) {
+      // A screen reader changes the value without the sliding events.
+      onChange(targetPage);
+    }
+  }
+
   return (
     <View style={styles.container}>
       <Row gap="md" style={styles.labels}>
@@ -59,9 +70,7 @@ export function PageSlider({ page, pageCount, bookmarks, onChange }) {
             maximumTrackTintColor={colors.fieldBorder}
             thumbTintColor={colors.primary}
             onSlidingStart={() => setDraggedPage(page)}
-            onValueChange={(value) =>
-              setDraggedPage((previousPage) => previousPage && Math.round(value))
-            }
+            onValueChange={handleValueChange}
             onSlidingComplete={(value) => {
               setDraggedPage(null);
               onChange(Math.round(value));

@@ -38,7 +38,7 @@ export function ReaderControls({ pane, document }) {
       saveDocument(dependencies, document);
       dependencies.stores.bookmarks.getState().saveBookmark(document, page);
     }
-    // The keyboard resizes the pane, which can change `page` while the sheet is open.
+    // A rotation or a fling can change `page` while the sheet is open.
     setSheet({ name: 'bookmark', page });
   }
 

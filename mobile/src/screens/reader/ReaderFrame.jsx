@@ -10,12 +10,15 @@ function KeepAwake() {
   return null;
 }
 
-/** The root of both readers: it applies the reading theme, and keeps the display on. */
+/**
+ * The root of both readers: it applies the reading theme, and keeps the display on. A sheet's
+ * keyboard does not resize it, because a resize moves the PDF view to another page.
+ */
 export function ReaderFrame({ children }) {
   const isFocused = useIsFocused();
   return (
     <ThemeProvider themeName={useReadingTheme()}>
-      <Screen>{children}</Screen>
+      <Screen isKeyboardAvoiding={false}>{children}</Screen>
       {isFocused && <KeepAwake />}
     </ThemeProvider>
   );

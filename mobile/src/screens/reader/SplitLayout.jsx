@@ -6,6 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, sizes } from '../../ui';
 
 const DIVIDER_HEIGHT = 18;
+const DIVIDER_SLOP = (sizes.touchTarget - DIVIDER_HEIGHT) / 2;
+// Android reads the gesture's hit slop, and iOS also needs the view's.
+const DIVIDER_HIT_SLOP = { top: DIVIDER_SLOP, bottom: DIVIDER_SLOP };
 const MIN_FRACTION = 0.2;
 const FRACTION_STEPS_BY_ACTION = { increment: 0.1, decrement: -0.1 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -26,7 +29,7 @@ export function SplitLayout({ firstPane, secondPane, isSwapped }) {
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .hitSlop({ vertical: (sizes.touchTarget - DIVIDER_HEIGHT) / 2 })
+    .hitSlop(DIVIDER_HIT_SLOP)
     .onChange(({ changeY }) => moveDivider(changeY / (height - DIVIDER_HEIGHT)));
 
   return (
@@ -51,6 +54,7 @@ export function SplitLayout({ firstPane, secondPane, isSwapped }) {
           onAccessibilityAction={({ nativeEvent }) =>
             moveDivider(FRACTION_STEPS_BY_ACTION[nativeEvent.actionName])
           }
+          hitSlop={DIVIDER_HIT_SLOP}
           style={styles.divider}
         >
           <View style={styles.handle} />
