@@ -1,10 +1,10 @@
+import { router } from 'expo-router';
+
 import { files } from './files';
 import { createBrowserFetch, createBrowserNetwork, disconnectWhileOffline } from './network';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
 import { RichTextEditor } from './RichTextEditor';
-import { router } from 'expo-router';
-
 import { createApiClient } from '../../mobile/src/api/client';
 import { createFakeBilling } from '../fakes/billing';
 import { createFakeScreenCapture } from '../fakes/screenCapture';

@@ -48,7 +48,7 @@ test('photo upload', async ({ phone }) => {
   const headings = ['Section A', 'Section B', 'Section C'];
   const photos = await Promise.all(headings.map((heading) => createPhoto(phone, { heading })));
   await chooseFiles(phone, 'Pick from the gallery', photos);
-  await captureAfterText(phone, /^3 photos/, 'upload-photos');
+  await captureAfterText(phone, /^3\sphotos/, 'upload-photos');
 
   await phone.pressControl('Edit page 1');
   await captureScreen(phone, 'upload-photo-editor');

@@ -20,7 +20,7 @@ test(
     await phone.selectOption('Level', '200 level');
     await phone.selectOption('Course', /^CSC 201/);
 
-    await expect(phone.getControl(/ \d+ pages?/)).toHaveText(
+    await expect(phone.getControl(/ \d+\spages?/)).toHaveText(
       approvedMaterials.map(() => /^CSC 201 · /),
     );
     await expect(phone.getText(/^(Pending|Rejected)$/)).toHaveCount(0);

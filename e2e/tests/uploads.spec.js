@@ -92,7 +92,7 @@ test('photos are resized, and sent as they were edited', async ({ phone, server,
   await phone.pressControl('Close');
   await phone.pressControl('Edit page 3');
   await phone.pressControl('Remove');
-  await expect(phone.getText(/^2 photos/)).toBeVisible();
+  await expect(phone.getText(/^2\sphotos/)).toBeVisible();
   await sendForReview(phone);
 
   const [upload] = await listUploads(server, account);

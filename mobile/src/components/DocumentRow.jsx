@@ -19,7 +19,7 @@ export function DocumentRow({ document, ...rowProps }) {
         sessionYear,
         formatCount(document.pageCount, 'page'),
       )}
-      onPress={() => router.push(getReaderHref(document))}
+      onPress={() => router.navigate(getReaderHref(document))}
       {...rowProps}
     />
   );

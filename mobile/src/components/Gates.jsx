@@ -28,7 +28,7 @@ export function AccountGate({ message, children }) {
   return (
     <ScrollArea>
       <EmptyState icon={LogIn} title="Sign in first" message={message}>
-        <Button label="Sign in" onPress={() => router.push('/sign-in')} />
+        <Button label="Sign in" onPress={() => router.navigate('/sign-in')} />
       </EmptyState>
     </ScrollArea>
   );

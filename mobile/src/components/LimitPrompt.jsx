@@ -15,7 +15,7 @@ function formatLimitTitle(limit, noun) {
 }
 
 function openPaywall() {
-  router.push(getPaywallHref('subscription'));
+  router.navigate(getPaywallHref('subscription'));
 }
 
 /** Replaces a material that the daily limit refused. */

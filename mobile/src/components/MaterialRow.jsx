@@ -22,7 +22,7 @@ export function MaterialRow({ material, children, ...rowProps }) {
       leading={<Thumbnail document={material} />}
       title={formatMaterialTitle(material)}
       subtitle={formatMaterialSummary(material)}
-      onPress={() => router.push(`/materials/${material.id}`)}
+      onPress={() => router.navigate(`/materials/${material.id}`)}
       {...rowProps}
     >
       {badges}

@@ -1,14 +1,9 @@
 import { getErrorText } from '../lib/errorText';
-import { Banner, LinkButton, List, Spinner } from '../ui';
-import { QueryBoundary } from './QueryStates';
+import { Banner, List, Spinner } from '../ui';
+import { QueryBoundary, RetryLink } from './QueryStates';
 
 export function RetryBanner({ error, onRetry }) {
-  return (
-    <Banner
-      text={getErrorText(error)}
-      action={<LinkButton label="Try again" onPress={onRetry} />}
-    />
-  );
+  return <Banner text={getErrorText(error)} action={<RetryLink onRetry={onRetry} />} />;
 }
 
 export function NextPageStatus({ query }) {

@@ -1,13 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { isConnectionError } from '../lib/errors';
 import { getErrorText } from '../lib/errorText';
-import { Button, EmptyState, goBack, ScrollArea, SkeletonRows } from '../ui';
+import { Button, EmptyState, goBack, LinkButton, ScrollArea, SkeletonRows, Spinner } from '../ui';
+
+/** A query that has data keeps its error during a refetch, so the control shows the progress. */
+function useRetry(onRetry) {
+  return useMutation({ mutationFn: async () => onRetry() });
+}
+
+export function RetryLink({ onRetry }) {
+  const { isPending, mutate } = useRetry(onRetry);
+  return isPending ? (
+    <Spinner label="Trying again" />
+  ) : (
+    <LinkButton label="Try again" onPress={mutate} />
+  );
+}
 
 /** Explains why content did not load, with a retry. `children` are further buttons. */
 export function ErrorState({ error, onRetry, isCompact, children }) {
+  const retry = useRetry(onRetry);
   if (error.status === 404) {
     return (
       <EmptyState
@@ -25,7 +41,7 @@ export function ErrorState({ error, onRetry, isCompact, children }) {
     : { icon: CircleAlert, tone: 'error', title: "This didn't load" };
   return (
     <EmptyState {...appearance} isCompact={isCompact} message={getErrorText(error)}>
-      <Button label="Try again" onPress={onRetry} />
+      <Button label="Try again" isBusy={retry.isPending} onPress={retry.mutate} />
       {children}
     </EmptyState>
   );

@@ -58,7 +58,7 @@ export function ReadingThemeSheet({ onClose }) {
 
   function openPaywall() {
     onClose();
-    router.push(getPaywallHref('subscription'));
+    router.navigate(getPaywallHref('subscription'));
   }
 
   return (

@@ -1,9 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { useIsOnline } from '../context';
-import { Banner, EmptyState, LinkButton, List, SkeletonRows } from '../ui';
+import { Banner, EmptyState, List, SkeletonRows } from '../ui';
 import { loadNextPage, NextPageStatus, RetryBanner } from './PagedList';
-import { ErrorState } from './QueryStates';
+import { ErrorState, RetryLink } from './QueryStates';
 
 function SearchBanner({ search: { status, materials, query } }) {
   const isOnline = useIsOnline();
@@ -12,7 +12,7 @@ function SearchBanner({ search: { status, materials, query } }) {
       <Banner
         icon={WifiOff}
         text="You're offline. Searching your downloads only."
-        action={isOnline && <LinkButton label="Try again" onPress={query.refetch} />}
+        action={isOnline && <RetryLink onRetry={query.refetch} />}
       />
     );
   }

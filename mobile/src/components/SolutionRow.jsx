@@ -22,7 +22,7 @@ export function SolutionRow({ solution, ...rowProps }) {
         formatDate(solution.createdAt),
         'free',
       )}
-      onPress={() => router.push(getReaderHref(documentRef))}
+      onPress={() => router.navigate(getReaderHref(documentRef))}
       {...rowProps}
     >
       {(isDownloaded || !isApproved) && (

@@ -8,7 +8,7 @@ import { Avatar, layoutStyles, Row, spacing, Text, TopBarSurface, Touchable } fr
 function ProfileButton({ isOnGradient }) {
   const user = useCurrentUser();
   return (
-    <Touchable aria-label="Profile" onPress={() => router.push('/profile')}>
+    <Touchable aria-label="Profile" onPress={() => router.navigate('/profile')}>
       <Avatar name={user?.displayName} size={44} isOnGradient={isOnGradient} />
     </Touchable>
   );

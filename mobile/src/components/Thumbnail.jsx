@@ -40,6 +40,8 @@ export function Thumbnail({ document, width = 44 }) {
         <Image
           source={source}
           recyclingKey={document.thumbnailKey}
+          // The disk cache outlives sign-out, and an unapproved document is private.
+          cachePolicy={document.status === 'approved' ? 'disk' : 'none'}
           contentPosition="top"
           alt=""
           style={StyleSheet.absoluteFill}

@@ -29,7 +29,7 @@ export function UnlockKeyButton({ answerKeyId, productId, variant }) {
     <Button
       {...buttonProps}
       variant={variant}
-      onPress={() => router.push(getPaywallHref(option, answerKeyId))}
+      onPress={() => router.navigate(getPaywallHref(option, answerKeyId))}
     />
   );
 }

@@ -27,7 +27,7 @@ export function useRequireAccount() {
       action();
     } else {
       pendingActionRef.current = action;
-      router.push('/sign-in');
+      router.navigate('/sign-in');
     }
   };
 }
@@ -35,5 +35,5 @@ export function useRequireAccount() {
 /** Returns `pushWithAccount(href)`, which opens a screen that needs an account. */
 export function usePushWithAccount() {
   const requireAccount = useRequireAccount();
-  return (href) => requireAccount(() => router.push(href));
+  return (href) => requireAccount(() => router.navigate(href));
 }

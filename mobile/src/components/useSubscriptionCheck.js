@@ -11,7 +11,7 @@ export function useSubscriptionCheck(onChecked) {
   if (useCurrentUser() === null) {
     return {
       message: 'Sign in again to use what you paid for.',
-      buttonProps: { label: 'Sign in', onPress: () => router.push('/sign-in') },
+      buttonProps: { label: 'Sign in', onPress: () => router.navigate('/sign-in') },
     };
   }
   return {

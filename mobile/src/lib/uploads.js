@@ -1,3 +1,4 @@
+import { sumSizeBytes } from './documents';
 import { AppError } from './errors';
 import { formatBytes, formatCount, joinDetails } from './format';
 import { buildHref } from './routes';
@@ -55,10 +56,6 @@ export function getResendHref(upload) {
     // The default title must follow the course, which the student may correct.
     title: title === course.title ? null : title,
   }).href;
-}
-
-export function sumSizeBytes(attachments) {
-  return attachments.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
 }
 
 export function hasPdf(attachments) {

@@ -1,11 +1,12 @@
 import {
   ATTACHMENTS_DIRECTORY,
   clearPendingCapture,
+  discardAttachments,
   getUploadDraft,
   saveAttachments,
   trackPendingCapture,
 } from './uploadDrafts';
-import { moveItem } from '../lib/collections';
+import { moveItem } from '../lib/arrays';
 import { AppError } from '../lib/errors';
 import { checkUploadSize, JPEG_MEDIA_TYPE, MAX_PHOTO_COUNT, PDF_MEDIA_TYPE } from '../lib/uploads';
 
@@ -145,9 +146,15 @@ export function removePhoto(dependencies, target, { id }) {
  * Calls must not overlap.
  */
 export async function editAttachments(dependencies, { operation, target, options }) {
+  const { services, stores } = dependencies;
+  const initialUserId = stores.session.getState().user?.id;
   try {
     await operation(dependencies, target, options);
   } finally {
-    await dependencies.services.pickers.deleteTemporaryFiles();
+    // Converting 20 photos can outlast a sign-out, and would then refill the erased drafts.
+    if (stores.session.getState().user?.id !== initialUserId) {
+      await discardAttachments(dependencies, target);
+    }
+    await services.pickers.deleteTemporaryFiles();
   }
 }

@@ -36,16 +36,15 @@ async function writeDownloadFile(dependencies, document, localPath, signal) {
     return;
   }
   const cachePath = await cacheFile(dependencies, document, signal);
-  if (!hasCacheEntry(dependencies, document.fileKey)) {
-    await files.moveFile(cachePath, localPath).catch(throwStorageError);
-    return;
-  }
-  const copyPath = createTemporaryPath(dependencies);
+  const isCopyRequired = hasCacheEntry(dependencies, document.fileKey);
+  const sourcePath = isCopyRequired ? createTemporaryPath(dependencies) : cachePath;
   try {
-    await files.importFile(await files.getUri(cachePath), copyPath);
-    await files.moveFile(copyPath, localPath);
+    if (isCopyRequired) {
+      await files.importFile(await files.getUri(cachePath), sourcePath);
+    }
+    await files.moveFile(sourcePath, localPath);
   } catch (error) {
-    await files.deleteFile(copyPath);
+    await files.deleteFile(sourcePath);
     throwStorageError(error);
   }
 }

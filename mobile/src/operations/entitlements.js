@@ -1,22 +1,12 @@
+import { getCurrentUserId, sendRequestAsUser } from './currentUser';
 import { removeKeyDownloads } from './downloads';
 import { USAGE_QUERY_KEY } from '../api/queryKeys';
 import { isFinalRejection } from '../lib/billing';
 import { AppError, isConnectionError } from '../lib/errors';
 import { selectQueuedReceipts } from '../stores/receipts';
-import { selectCurrentUser } from '../stores/session';
 
 // Google refunds a purchase that stays unacknowledged for this long.
 const INTENT_LIFETIME_MS = 3 * 24 * 60 * 60_000;
-
-export function getCurrentUserId(stores) {
-  return selectCurrentUser(stores.session.getState())?.id ?? null;
-}
-
-function checkCurrentUser(stores, userId) {
-  if (userId === null || getCurrentUserId(stores) !== userId) {
-    throw new AppError('sign_in_required', `userId ${userId} is not the signed-in user`);
-  }
-}
 
 async function removeSubscriptionBenefits(dependencies) {
   dependencies.stores.prefs.getState().updatePrefs({ theme: 'light' });
@@ -41,9 +31,7 @@ export async function clearEntitlements(dependencies) {
 async function requestEntitlements(dependencies, userId, sendRequest) {
   const { stores, queryClient } = dependencies;
   const initialVerifiedTime = stores.entitlements.getState().verifiedTime;
-  checkCurrentUser(stores, userId);
-  const response = await sendRequest();
-  checkCurrentUser(stores, userId);
+  const response = await sendRequestAsUser(stores, userId, sendRequest);
 
   const serverTime = Date.parse(response.serverTime);
   const { items, verifiedTime, saveEntitlements } = stores.entitlements.getState();

@@ -1,15 +1,22 @@
 import { deleteTemporaryFiles } from './documentFiles';
+import { pruneSavedDocuments } from './pruneSavedDocuments';
 import { restoreSession } from './session';
 import { listPersistedStores } from '../stores/createStores';
 
 /** Loads the device's data. It never waits on the network, and no failure stops it. */
 export async function launchApp(dependencies) {
   const { services, stores } = dependencies;
-  await Promise.all(listPersistedStores(stores).map((store) => store.hydrateStore()));
+  const hydrationResults = await Promise.all(
+    listPersistedStores(stores).map((store) => store.hydrateStore()),
+  );
 
   const { installationId, setInstallationId } = stores.installation.getState();
   if (installationId === null) {
     setInstallationId(services.createUuid());
   }
-  await Promise.allSettled([restoreSession(dependencies), deleteTemporaryFiles(dependencies)]);
+  await Promise.allSettled([
+    restoreSession(dependencies),
+    deleteTemporaryFiles(dependencies),
+    hydrationResults.every(Boolean) && pruneSavedDocuments(dependencies),
+  ]);
 }

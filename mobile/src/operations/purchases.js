@@ -1,9 +1,5 @@
-import {
-  getCurrentUserId,
-  refreshEntitlements,
-  submitQueuedReceipts,
-  submitReceipt,
-} from './entitlements';
+import { getCurrentUserId } from './currentUser';
+import { refreshEntitlements, submitQueuedReceipts, submitReceipt } from './entitlements';
 import { isFinalRejection, SUBSCRIPTION_PRODUCT_ID } from '../lib/billing';
 import { AppError } from '../lib/errors';
 import { selectHasProduct } from '../stores/entitlements';

@@ -19,10 +19,21 @@ export async function saveThumbnail(dependencies, thumbnailKey) {
   );
 }
 
+/** The library outlives sign-out, so it omits what only an author or a moderator may see. */
+function omitPrivateFields(document) {
+  const { status, solutions } = document;
+  return {
+    ...document,
+    ...(status !== 'approved' && { thumbnailKey: null, rejectReason: null }),
+    ...(solutions && { solutions: solutions.filter((solution) => solution.status === 'approved') }),
+  };
+}
+
 /** Stores the details and thumbnail of a document, so that the library displays it offline. */
 export function saveDocument(dependencies, document) {
-  dependencies.stores.documents.getState().saveDocument(document);
-  saveThumbnail(dependencies, document.thumbnailKey);
+  const savedDocument = omitPrivateFields(document);
+  dependencies.stores.documents.getState().saveDocument(savedDocument);
+  saveThumbnail(dependencies, savedDocument.thumbnailKey);
 }
 
 async function fetchDocument(dependencies, { kind, id }) {

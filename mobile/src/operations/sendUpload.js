@@ -1,23 +1,13 @@
-import { discardAttachments, getUploadDraft, updateUploadDraft } from './uploadDrafts';
+import { sendIdempotently } from './sendIdempotently';
+import { discardAttachments, getUploadDraft } from './uploadDrafts';
 import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { throwIfAborted } from '../lib/cancellation';
+import { sumSizeBytes } from '../lib/documents';
 import { AppError } from '../lib/errors';
-import { checkUploadSize, sumSizeBytes } from '../lib/uploads';
+import { checkUploadSize } from '../lib/uploads';
 
 // After the last byte, the socket's send buffer must drain and the server converts for up to 60 s.
 export const PROCESSING_TIMEOUT_MS = 120_000;
-
-/** Reuses the key of the last attempt, also after a restart, unless the content has changed. */
-function getIdempotencyKey(dependencies, target, fields) {
-  const { attachments, lastAttempt } = getUploadDraft(dependencies, target);
-  const fingerprint = JSON.stringify([fields, attachments.map(({ path }) => path)]);
-  if (lastAttempt?.fingerprint === fingerprint) {
-    return lastAttempt.idempotencyKey;
-  }
-  const idempotencyKey = dependencies.services.createUuid();
-  updateUploadDraft(dependencies, target, { lastAttempt: { fingerprint, idempotencyKey } });
-  return idempotencyKey;
-}
 
 async function createFilePart({ services }, attachment) {
   // React Native reports a missing file as a network error.
@@ -61,7 +51,6 @@ export async function sendUpload(dependencies, { target, fields, signal, onProgr
   }
   checkUploadSize(sumSizeBytes(attachments));
 
-  const idempotencyKey = getIdempotencyKey(dependencies, target, fields);
   const fileParts = await Promise.all(
     attachments.map((attachment) => createFilePart(dependencies, attachment)),
   );
@@ -70,6 +59,9 @@ export async function sendUpload(dependencies, { target, fields, signal, onProgr
     solution: api.uploadSolution,
     key: api.uploadAnswerKey,
   }[target.kind];
-  await postWithTimeout(postForm, { fields, fileParts, idempotencyKey, signal, onProgress });
+  const content = { fields, paths: attachments.map(({ path }) => path) };
+  await sendIdempotently(dependencies, `uploadAttempt:${target.href}`, content, (idempotencyKey) =>
+    postWithTimeout(postForm, { fields, fileParts, idempotencyKey, signal, onProgress }),
+  );
   await discardAttachments(dependencies, target);
 }

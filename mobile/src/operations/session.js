@@ -1,9 +1,12 @@
+import { getCurrentUserId, sendRequestAsUser } from './currentUser';
 import { deleteDocumentFiles } from './documentFiles';
 import { clearEntitlements } from './entitlements';
 import { EXPORT_DIRECTORY } from './exportAccountData';
 import { isTransientError } from '../lib/errors';
 import { listPersistedStores } from '../stores/createStores';
 import { DRAFTS_DIRECTORY } from '../stores/drafts';
+import { selectCurrentUser } from '../stores/session';
+import { CATALOGUE_QUERY_KEY, invalidateQueryKeys, REQUESTS_QUERY_KEY } from '../api/queryKeys';
 
 const TOKEN_KEY = 'sessionToken';
 const SIGNED_OUT_TOKEN_KEY = 'signedOutToken';
@@ -71,11 +74,21 @@ export async function signIn(dependencies, { email, code }) {
   revokeSignedOutToken(dependencies);
 }
 
+async function updateAccount({ api, stores, queryClient }, { id, displayName }, changes) {
+  const user = await sendRequestAsUser(stores, id, () => api.updateProfile(changes));
+  stores.session.getState().updateSession({ user });
+  if (user.displayName !== displayName) {
+    // Cached materials, solutions and posts hold the previous name.
+    invalidateQueryKeys(queryClient, [CATALOGUE_QUERY_KEY, REQUESTS_QUERY_KEY]);
+  }
+}
+
 /** `changes` always hold `faculty` and `level`. A guest's are saved on the device only. */
-export async function updateProfile({ api, stores }, changes) {
-  const { token, updateSession } = stores.session.getState();
-  if (token) {
-    updateSession({ user: await api.updateProfile(changes) });
+export async function updateProfile(dependencies, changes) {
+  const { stores } = dependencies;
+  const user = selectCurrentUser(stores.session.getState());
+  if (user) {
+    await updateAccount(dependencies, user, changes);
   }
   stores.prefs.getState().updatePrefs({ faculty: changes.faculty, level: changes.level });
 }
@@ -113,15 +126,22 @@ export async function signOut(dependencies) {
   revokeSignedOutToken(dependencies);
 }
 
+/** Queued receipts stay, because they can be the payments of another user of this phone. */
 export async function eraseDeviceData(dependencies) {
   const { stores } = dependencies;
   await endSession(dependencies);
   await deleteDocumentFiles(dependencies);
-  const erasedStores = listPersistedStores(stores).filter((store) => store !== stores.installation);
+  const retainedStores = [stores.installation, stores.receipts];
+  const erasedStores = listPersistedStores(stores).filter(
+    (store) => !retainedStores.includes(store),
+  );
   await Promise.all(erasedStores.map((store) => store.eraseStore()));
 }
 
 export async function deleteAccount(dependencies) {
-  await dependencies.api.deleteAccount();
+  const { api, stores } = dependencies;
+  const userId = getCurrentUserId(stores);
+  await api.deleteAccount();
+  stores.receipts.getState().removeUserPurchases(userId);
   await eraseDeviceData(dependencies);
 }

@@ -5,13 +5,13 @@ export const ATTACHMENTS_DIRECTORY = `${DRAFTS_DIRECTORY}/attachments`;
 
 const DRAFT_NAME_PREFIX = 'attachments:';
 const PENDING_CAPTURE_DRAFT_NAME = 'pendingCapture';
-const EMPTY_DRAFT = { attachments: [], lastAttempt: null };
+const EMPTY_DRAFT = { attachments: [] };
 
 function getDraftName(target) {
   return DRAFT_NAME_PREFIX + target.href;
 }
 
-/** Returns the `attachments` and `lastAttempt` of `target`. `useDraftForm` saves its fields. */
+/** Returns the `{attachments}` of `target`. `useDraftForm` saves its fields. */
 export function selectUploadDraft({ draftsByName }, target) {
   return draftsByName[getDraftName(target)] ?? EMPTY_DRAFT;
 }
@@ -27,11 +27,6 @@ export function getUploadDraft({ stores }, target) {
   return selectUploadDraft(stores.drafts.getState(), target);
 }
 
-export function updateUploadDraft(dependencies, target, changes) {
-  const draft = { ...getUploadDraft(dependencies, target), ...changes, target };
-  dependencies.stores.drafts.getState().saveDraft(getDraftName(target), draft);
-}
-
 function listPaths(attachments) {
   return attachments.flatMap(({ path, sourcePath }) => (sourcePath ? [path, sourcePath] : [path]));
 }
@@ -44,7 +39,7 @@ export async function saveAttachments(dependencies, target, attachments) {
     (path) => !retainedPaths.includes(path),
   );
   if (attachments.length > 0) {
-    updateUploadDraft(dependencies, target, { attachments });
+    stores.drafts.getState().saveDraft(getDraftName(target), { target, attachments });
   } else {
     stores.drafts.getState().removeDraft(getDraftName(target));
   }

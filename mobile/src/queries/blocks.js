@@ -1,9 +1,9 @@
 import { useDependencies } from '../context';
 import { useSignedInCheck } from './account';
-import { REQUESTS_QUERY_KEY } from './requests';
 import { UNREAD_QUERY_KEY } from './unread';
 import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { usePagedQuery } from './usePagedQuery';
+import { REQUESTS_QUERY_KEY } from '../api/queryKeys';
 
 const BLOCKS_QUERY_KEY = ['blocks'];
 const AFFECTED_QUERY_KEYS = [BLOCKS_QUERY_KEY, REQUESTS_QUERY_KEY, UNREAD_QUERY_KEY];

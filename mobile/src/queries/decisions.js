@@ -1,8 +1,7 @@
 import { MODERATION_QUERY_KEY } from './moderation';
-import { REQUESTS_QUERY_KEY } from './requests';
 import { MY_UPLOADS_QUERY_KEY } from './uploads';
 import { useInvalidatingMutation } from './useInvalidatingMutation';
-import { CATALOGUE_QUERY_KEY } from '../api/queryKeys';
+import { CATALOGUE_QUERY_KEY, REQUESTS_QUERY_KEY } from '../api/queryKeys';
 import { useDependencies } from '../context';
 
 const AFFECTED_QUERY_KEYS = [

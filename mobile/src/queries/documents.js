@@ -6,7 +6,7 @@ import { getDocumentQueryOptions } from '../operations/savedDocuments';
 
 const SKIPPED_QUERY_OPTIONS = { queryKey: ['noDocument'], queryFn: skipToken };
 
-export function useSavedDocument(documentRef) {
+function useSavedDocument(documentRef) {
   return useAppStore('documents', (state) =>
     documentRef ? state.documentsByKey[getDocumentKey(documentRef)] : undefined,
   );

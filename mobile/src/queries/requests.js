@@ -7,9 +7,8 @@ import { UNREAD_QUERY_KEY } from './unread';
 import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { usePagedQuery } from './usePagedQuery';
 import { postReply, postRequest } from '../operations/posts';
+import { REQUESTS_QUERY_KEY } from '../api/queryKeys';
 
-/** The prefix of every feed and thread query. */
-export const REQUESTS_QUERY_KEY = ['requests'];
 export const FEED_QUERY_KEY = [...REQUESTS_QUERY_KEY, 'feed'];
 
 const FEED_STALE_TIME_MS = 60_000;

@@ -1,10 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { invalidateQueryKeys } from '../api/queryKeys';
 
 const STALE_DATA_STATUSES = [404, 409];
-
-export function invalidateQueryKeys(queryClient, queryKeys) {
-  queryKeys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
-}
 
 /**
  * Returns a mutation that refetches `queryKeys` in the background after a success, and after a 404

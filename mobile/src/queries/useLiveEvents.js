@@ -2,11 +2,11 @@ import { focusManager } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 
-import { FEED_QUERY_KEY, getThreadQueryKey, REQUESTS_QUERY_KEY, useRequest } from './requests';
+import { FEED_QUERY_KEY, getThreadQueryKey, useRequest } from './requests';
 import { UNREAD_QUERY_KEY } from './unread';
 import { MY_UPLOADS_QUERY_KEY } from './uploads';
 import { openEventStream } from '../api/eventStream';
-import { CATALOGUE_QUERY_KEY } from '../api/queryKeys';
+import { CATALOGUE_QUERY_KEY, REQUESTS_QUERY_KEY } from '../api/queryKeys';
 import { useAppStore, useDependencies, useIsOnline } from '../context';
 import { expireSession } from '../operations/session';
 

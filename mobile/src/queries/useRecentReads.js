@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useAppStore } from '../context';
+import { listRecentReads } from '../stores/progress';
 
 /** Lists `{document, lastPage, updatedAt}` for each material and solution read, latest first. */
 export function useRecentReads() {
@@ -8,10 +9,9 @@ export function useRecentReads() {
   const documentsByKey = useAppStore('documents', (state) => state.documentsByKey);
   return useMemo(
     () =>
-      Object.entries(progressByKey)
-        .map(([documentKey, progress]) => ({ ...progress, document: documentsByKey[documentKey] }))
-        .filter(({ document }) => document && document.kind !== 'key')
-        .sort((a, b) => b.updatedAt - a.updatedAt),
+      listRecentReads(progressByKey)
+        .map((read) => ({ ...read, document: documentsByKey[read.documentKey] }))
+        .filter(({ document }) => document && document.kind !== 'key'),
     [progressByKey, documentsByKey],
   );
 }

@@ -1,5 +1,6 @@
 import { createPersistedStore } from './createPersistedStore';
-import { moveItem, parseCollectionName } from '../lib/collections';
+import { moveItem } from '../lib/arrays';
+import { parseCollectionName } from '../lib/collections';
 import { getDocumentKey } from '../lib/documents';
 
 function createActions(set, get) {

@@ -79,13 +79,14 @@ export function createPersistedStore({
   });
 
   return Object.assign(store, {
-    /** Never rejects, so that no file can block launch. */
+    /** Resolves with whether the files were read. It never rejects, so no file can block launch. */
     hydrateStore: () =>
-      enqueueTask(() =>
-        loadState().catch((error) => {
+      enqueueTask(async () => {
+        await loadState().catch((error) => {
           loadError = error;
-        }),
-      ),
+        });
+        return loadError === null;
+      }),
 
     /** Resolves once the current state is saved, and rejects with `save_failed`. */
     flushStore: () => enqueueTask(saveState),

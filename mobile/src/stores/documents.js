@@ -20,6 +20,16 @@ export function createDocumentsStore(files) {
             ? state
             : { documentsByKey: { ...state.documentsByKey, [documentKey]: merged } };
         }),
+
+      /** Removes every document whose key is not in the set `documentKeys`. */
+      retainDocuments: (documentKeys) =>
+        set((state) => {
+          const entries = Object.entries(state.documentsByKey);
+          const retainedEntries = entries.filter(([documentKey]) => documentKeys.has(documentKey));
+          return retainedEntries.length === entries.length
+            ? state
+            : { documentsByKey: Object.fromEntries(retainedEntries) };
+        }),
     }),
   });
 }

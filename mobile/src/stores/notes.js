@@ -70,9 +70,10 @@ export function createNotesStore(files) {
   return Object.assign(store, {
     async hydrateStore() {
       isHydrating = true;
-      await Promise.all(shards.map((shard) => shard.hydrateStore()));
+      const results = await Promise.all(shards.map((shard) => shard.hydrateStore()));
       isHydrating = false;
       publishShards();
+      return results.every(Boolean);
     },
     async flushStore() {
       await Promise.all(shards.map((shard) => shard.flushStore()));

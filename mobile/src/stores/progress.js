@@ -18,3 +18,10 @@ export function createProgressStore(files) {
     }),
   });
 }
+
+/** Lists `{documentKey, lastPage, updatedAt}`, latest first. */
+export function listRecentReads(progressByKey) {
+  return Object.entries(progressByKey)
+    .map(([documentKey, progress]) => ({ ...progress, documentKey }))
+    .sort((a, b) => b.updatedAt - a.updatedAt);
+}

@@ -40,6 +40,12 @@ export function createReceiptsStore(files) {
         set((state) => ({ queuedReceipts: omitReceipt(state.queuedReceipts, queuedReceipt) })),
 
       setRejection: (rejection) => set({ rejection }),
+      removeUserPurchases: (userId) =>
+        set(({ intents, queuedReceipts, rejection }) => ({
+          intents: intents.filter((intent) => intent.userId !== userId),
+          queuedReceipts: queuedReceipts.filter((queued) => queued.userId !== userId),
+          rejection: rejection?.userId === userId ? null : rejection,
+        })),
     }),
   });
 }

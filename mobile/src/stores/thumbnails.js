@@ -1,4 +1,5 @@
 import { createPersistedStore } from './createPersistedStore';
+import { omitKey } from '../lib/objects';
 
 /** The local path of each thumbnail that is stored for offline use. */
 export function createThumbnailsStore(files) {
@@ -11,6 +12,8 @@ export function createThumbnailsStore(files) {
         set((state) => ({
           pathsByThumbnailKey: { ...state.pathsByThumbnailKey, [thumbnailKey]: localPath },
         })),
+      removeThumbnail: (thumbnailKey) =>
+        set((state) => ({ pathsByThumbnailKey: omitKey(state.pathsByThumbnailKey, thumbnailKey) })),
     }),
   });
 }

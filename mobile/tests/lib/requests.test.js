@@ -7,9 +7,9 @@ import {
 describe('formatRequestActivity', () => {
   it.each([
     [0, 0, 'No replies yet'],
-    [1, 0, '1 reply'],
-    [0, 1, '1 solution'],
-    [2, 3, '2 replies · 3 solutions'],
+    [1, 0, '1\u00a0reply'],
+    [0, 1, '1\u00a0solution'],
+    [2, 3, '2\u00a0replies · 3\u00a0solutions'],
   ])('formats %i replies and %i solutions as %j', (replyCount, solutionCount, expected) => {
     expect(formatRequestActivity({ replyCount, solutionCount })).toBe(expected);
   });

@@ -156,6 +156,18 @@ describe('editing photos', () => {
     expect(listFilePaths()).toEqual([secondPhoto.sourcePath, secondPhoto.path]);
   });
 
+  it('keeps no photo whose conversion ends after sign-out', async () => {
+    const { convertPhoto } = pickers;
+    jest.spyOn(pickers, 'convertPhoto').mockImplementationOnce(async () => {
+      await signOut(dependencies);
+      return convertPhoto();
+    });
+
+    await applyEdit(attachGalleryPhotos);
+
+    expect(listFilePaths()).toEqual([]);
+  });
+
   it('deletes every file at sign-out', async () => {
     await applyEdit(attachGalleryPhotos);
 

@@ -97,6 +97,20 @@ describe('downloadDocument', () => {
     expect(await downloadDocument(dependencies, MATERIAL)).toBe(true);
   });
 
+  it('leaves no file when the move out of the cache fails', async () => {
+    const dependencies = await launchWithResponses();
+    const { files } = dependencies.services;
+    const { moveFile } = files;
+    files.moveFile = jest
+      .fn()
+      .mockImplementationOnce(moveFile)
+      .mockRejectedValue(new Error('ENOSPC'));
+
+    await downloadDocument(dependencies, MATERIAL);
+
+    expect(listDocumentPaths(dependencies)).toEqual([]);
+  });
+
   it('ignores a second call while the first one runs', async () => {
     const dependencies = await launchWithResponses();
 

@@ -7,7 +7,7 @@ import { buildAnswerKey, buildUser } from '../../../dev/fakes/fixtures';
 import { SUBSCRIPTION_PRODUCT_ID } from '../../src/lib/billing';
 import { syncEntitlements } from '../../src/operations/entitlements';
 import { fetchPrices, purchaseProduct, restorePurchases } from '../../src/operations/purchases';
-import { deleteAccount, signOut } from '../../src/operations/session';
+import { deleteAccount, eraseDeviceData, signOut } from '../../src/operations/session';
 import { unavailableBilling } from '../../src/services/billing';
 import {
   launchDependencies,
@@ -209,6 +209,26 @@ describe('a receipt', () => {
     await signInAs(firstLaunch, BUYER);
 
     expect(getKeyAccess(await relaunchAndSync(firstLaunch))).toBe('granted');
+  });
+
+  it('survives an erase of the device by a guest', async () => {
+    const firstLaunch = await launchBuyer({ verifyReceipt: respondWithProcessing });
+    await purchaseProduct(firstLaunch, KEY_PRODUCT_ID);
+    await signOut(firstLaunch);
+
+    await eraseDeviceData(firstLaunch);
+    await signInAs(firstLaunch, BUYER);
+
+    expect(getKeyAccess(await relaunchAndSync(firstLaunch))).toBe('granted');
+  });
+
+  it("is removed with its buyer's account", async () => {
+    const dependencies = await launchBuyer({ verifyReceipt: respondWithProcessing });
+    await purchaseProduct(dependencies, KEY_PRODUCT_ID);
+
+    await deleteAccount(dependencies);
+
+    expect(dependencies.stores.receipts.getState().queuedReceipts).toEqual([]);
   });
 
   it('survives a kill during verification', async () => {

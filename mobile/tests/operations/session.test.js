@@ -8,6 +8,7 @@ import {
   getRequestHeaders,
   revokeSignedOutToken,
   signOut,
+  updateProfile,
 } from '../../src/operations/session';
 import {
   launchDependencies,
@@ -15,9 +16,11 @@ import {
   relaunchDependencies,
   signInAs,
 } from '../support/dependencies';
+import { deferResponse } from '../support/entitlements';
+import { CATALOGUE_QUERY_KEY } from '../../src/api/queryKeys';
 
 const MATERIAL_REF = { kind: 'material', id: 'material-1' };
-const PRIVATE_QUERY_KEY = ['private'];
+const PRIVATE_QUERY_KEY = [...CATALOGUE_QUERY_KEY, 'private'];
 
 async function launchWithData(api) {
   const dependencies = await launchDependencies({ api, user: buildUser() });
@@ -119,12 +122,42 @@ describe.each([
     expect(await readAllFiles(dependencies)).not.toContain('amaka@example.com');
   });
 
+  it.each([
+    ['updateProfile', updateProfile],
+    ['exportAccountData', exportAccountData],
+  ])('discards a late response of %s', async (methodName, runOperation) => {
+    const dependencies = await launchWithData();
+    const resolveResponse = deferResponse(dependencies.api[methodName]);
+    const operation = runOperation(dependencies, { faculty: null, level: null });
+
+    await changeUser(dependencies);
+    resolveResponse(buildUser());
+    await Promise.allSettled([operation]);
+
+    expect(await readAllFiles(dependencies)).not.toContain('amaka@example.com');
+  });
+
   it('keeps the library', async () => {
     const dependencies = await launchWithData();
 
     await changeUser(dependencies);
 
     expect(hasLibrary(dependencies)).toBe(true);
+  });
+});
+
+describe('updateProfile', () => {
+  it.each([
+    [true, 'Amaka Eze'],
+    [false, 'Amaka Obi'],
+  ])('invalidates cached credits (%s) for displayName %j', async (isInvalidated, displayName) => {
+    const dependencies = await launchWithData();
+
+    await updateProfile(dependencies, { displayName, faculty: null, level: 300 });
+
+    expect(dependencies.queryClient.getQueryState(PRIVATE_QUERY_KEY)).toMatchObject({
+      isInvalidated,
+    });
   });
 });
 

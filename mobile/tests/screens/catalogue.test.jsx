@@ -1,6 +1,12 @@
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { buildCourse, buildMaterial, buildPage, buildUsage } from '../../../dev/fakes/fixtures';
+import {
+  buildCourse,
+  buildMaterial,
+  buildPage,
+  buildUsage,
+  buildUser,
+} from '../../../dev/fakes/fixtures';
 import { createFakeNetwork } from '../../../dev/fakes/network';
 import {
   launchDependencies,
@@ -147,6 +153,31 @@ describe('Search', () => {
     expect(screen.getByText('CSC 201 · Data Structures')).toBeVisible();
   });
 
+  it('shows no count above the empty state', async () => {
+    await renderApp('/search', { api: { listMaterials: async () => buildPage([]) } });
+
+    expect(await screen.findByText('Nothing found')).toBeVisible();
+    expect(screen.queryByText('0 materials')).toBeNull();
+  });
+
+  it('prefills a request from the course filter of an empty search', async () => {
+    const api = { listMaterials: async () => buildPage([]) };
+    await renderApp('/search', { api, user: buildUser() });
+    await selectOption('Course', /CSC 201/);
+
+    await pressControl('Ask for it');
+
+    expect(screen).toHaveSearchParams({ courseCode: 'CSC 201' });
+  });
+
+  it('offers a retry in the faculty filter when the faculties did not load', async () => {
+    await renderApp('/search', { api: { listFaculties: rejectWith('timeout') } });
+
+    await pressControl('Faculty');
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
   it('leads with the course that the query names', async () => {
     const page = buildPage([buildMaterial()], { matchedCourse: buildCourse() });
     await renderApp('/search', { api: { listMaterials: async () => page } });
@@ -181,6 +212,17 @@ describe('the material screen', () => {
     await renderWithDownload('/materials/material-9', { api: { getMaterial } });
 
     expect(screen.getByRole('heading', { name: 'Trees and heaps' })).toBeVisible();
+  });
+
+  it('shows progress while it retries a failed refresh', async () => {
+    const { api, queryClient } = await renderApp('/materials/material-1');
+    api.getMaterial.mockImplementation(rejectWith('database_unavailable', 503));
+    await act(() => queryClient.invalidateQueries());
+    api.getMaterial.mockImplementation(stayPending);
+
+    await pressControl('Try again');
+
+    expect(screen.getByLabelText('Trying again')).toBeOnTheScreen();
   });
 
   it('says that an unknown material is not available', async () => {
@@ -221,6 +263,19 @@ describe('the course page', () => {
 });
 
 describe('navigation', () => {
+  it('opens one screen for a double tap', async () => {
+    await renderApp('/search');
+    const row = await screen.findByRole('button', { name: /Data Structures/ });
+    act(() => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+
+    await pressControl('Back');
+
+    expect(screen).toHavePathname('/search');
+  });
+
   it('leads from an unknown link to Home', async () => {
     await renderApp('/no-such-screen');
 

@@ -4,6 +4,7 @@ import { buildReply, buildRequest, buildRequestPage } from '../../../dev/fakes/a
 import { buildPage, buildSolution, buildUser } from '../../../dev/fakes/fixtures';
 import { rejectWith } from '../support/dependencies';
 import { enterText, pressControl, renderApp, selectOption } from '../support/renderApp';
+import { signOut } from '../../src/operations/session';
 
 const user = buildUser();
 const THREAD_URL = '/requests/request-1';
@@ -34,6 +35,18 @@ describe('the feed', () => {
 
     const expectedFilters = { course: 'CSC 201', state: 'fulfilled', isMine: true };
     expect(api.listRequests.mock.lastCall[0]).toMatchObject(expectedFilters);
+  });
+
+  it('drops the Mine filter at sign-out', async () => {
+    const dependencies = await renderApp('/community', { user });
+    await pressControl('Mine', 'checkbox');
+    dependencies.api.listRequests.mockClear();
+
+    await act(() => signOut(dependencies));
+    await advanceTime();
+
+    expect(screen.getByRole('checkbox', { name: 'Mine' })).not.toBeChecked();
+    expect(dependencies.api.listRequests.mock.calls.filter(([{ isMine }]) => isMine)).toEqual([]);
   });
 
   it('is replaced by a message offline', async () => {

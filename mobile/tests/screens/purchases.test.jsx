@@ -1,4 +1,4 @@
-import { act, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AppState, Linking } from 'react-native';
 
 import { buildKeyEntitlement, buildSubscription } from '../../../dev/fakes/api/billing';
@@ -86,6 +86,18 @@ describe('the paywall', () => {
 
     expect(await screen.findByText(/Purchases aren't available in this version/)).toBeVisible();
     expect(screen.queryByRole('button', { name: /Buy|Subscribe|Restore|Sign in/ })).toBeNull();
+  });
+
+  it('opens one store payment for a double tap', async () => {
+    const { services } = await renderSignedIn(KEY_PAYWALL_URL);
+    const purchaseSpy = jest.spyOn(services.billing, 'purchase');
+    const button = await screen.findByRole('button', { name: BUY_KEY_LABEL });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+
+    expect(purchaseSpy).toHaveBeenCalledTimes(1);
   });
 
   it('disables purchases offline', async () => {

@@ -17,7 +17,7 @@ function RecentReadRow({ document, lastPage }) {
       leading={<Thumbnail document={document} />}
       title={title}
       subtitle={joinDetails(kindLabel, `page ${lastPage} of ${document.pageCount}`)}
-      onPress={() => router.push(getReaderHref(document))}
+      onPress={() => router.navigate(getReaderHref(document))}
     >
       <ProgressBar label="Reading progress" fraction={lastPage / document.pageCount} />
     </ListRow>

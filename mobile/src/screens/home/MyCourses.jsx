@@ -30,7 +30,7 @@ function CourseGrid({ courses, onEdit }) {
         {courses.map((course) => (
           <Card
             key={course.id}
-            onPress={() => router.push(`/courses/${course.id}`)}
+            onPress={() => router.navigate(`/courses/${course.id}`)}
             style={styles.tile}
           >
             <Text variant="bodyStrong">{course.code}</Text>

@@ -34,7 +34,7 @@ export function TrendingCard({ query }) {
   return (
     <RowCard
       title={studiesLabel ? `Trending in ${studiesLabel}` : 'Trending on campus'}
-      action={<LinkButton label="See all" onPress={() => router.push('/trending')} />}
+      action={<LinkButton label="See all" onPress={() => router.navigate('/trending')} />}
     >
       {query.data.items.map((material) => (
         <MaterialRow key={material.id} material={material} />

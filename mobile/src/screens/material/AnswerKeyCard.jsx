@@ -47,7 +47,7 @@ export function AnswerKeyCard({ material }) {
         <Button
           label="Read the key"
           variant="tinted"
-          onPress={() => router.push(getReaderHref(document))}
+          onPress={() => router.navigate(getReaderHref(document))}
         />
       )}
       {access === 'unverified' && <SubscriptionCheck />}

@@ -28,7 +28,7 @@ export function MaterialActions({ material }) {
         label={lastPage > 1 ? `Continue from page ${lastPage}` : 'Read'}
         icon={BookOpen}
         size="large"
-        onPress={() => router.push(getReaderHref(material))}
+        onPress={() => router.navigate(getReaderHref(material))}
       />
       <Row gap="sm" style={styles.tiles}>
         <DownloadTile document={material} />
@@ -40,7 +40,7 @@ export function MaterialActions({ material }) {
         <ActionTile
           icon={Rows2}
           label="Open side by side"
-          onPress={() => router.push(getSplitReaderHref(material, keyRef))}
+          onPress={() => router.navigate(getSplitReaderHref(material, keyRef))}
         />
       </Row>
       <DownloadStatus document={material} />

@@ -39,7 +39,7 @@ function CourseLink({ material }) {
         leading={<IconTile icon={GraduationCap} />}
         title={`Everything for ${course.code}`}
         subtitle={subtitle}
-        onPress={() => router.push(`/courses/${course.id}`)}
+        onPress={() => router.navigate(`/courses/${course.id}`)}
       />
     </RowCard>
   );
@@ -53,7 +53,7 @@ export function MaterialScreen() {
   const [isReportSheetOpen, setIsReportSheetOpen] = useState(false);
 
   function shareSolution() {
-    requireAccount(() => router.push(buildHref('/solutions/new', { materialId: id })));
+    requireAccount(() => router.navigate(buildHref('/solutions/new', { materialId: id })));
   }
 
   return (

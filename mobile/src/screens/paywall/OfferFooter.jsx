@@ -43,8 +43,8 @@ export function OfferTerms({ option, restoration }) {
           isDisabled={restoration.isDisabled}
           onPress={restoration.restore}
         />
-        <LinkButton label="Terms" onPress={() => router.push('/legal/terms')} />
-        <LinkButton label="Privacy" onPress={() => router.push('/legal/privacy')} />
+        <LinkButton label="Terms" onPress={() => router.navigate('/legal/terms')} />
+        <LinkButton label="Privacy" onPress={() => router.navigate('/legal/privacy')} />
       </Row>
     </>
   );

@@ -47,12 +47,12 @@ export function AboutSection() {
       <ListRow
         leading={<IconTile icon={FileText} />}
         title="Terms of use"
-        onPress={() => router.push('/legal/terms')}
+        onPress={() => router.navigate('/legal/terms')}
       />
       <ListRow
         leading={<IconTile icon={ShieldCheck} />}
         title="Privacy notice"
-        onPress={() => router.push('/legal/privacy')}
+        onPress={() => router.navigate('/legal/privacy')}
       />
       {university && <SupportRow supportEmail={university.supportEmail} />}
     </RowCard>

@@ -24,14 +24,14 @@ export function AccountCard({ user }) {
           <LinkButton
             label="Edit"
             aria-label="Edit profile"
-            onPress={() => router.push('/profile/edit')}
+            onPress={() => router.navigate('/profile/edit')}
           />
         )}
       </Row>
       {!hasCompleteAccount && (
         <Button
           label={user ? 'Finish signing up' : 'Sign in'}
-          onPress={() => router.push('/sign-in')}
+          onPress={() => router.navigate('/sign-in')}
         />
       )}
       {user?.isSuspended && (

@@ -70,7 +70,7 @@ export function AccountDataSection() {
         leading={<IconTile icon={Trash} tone="error" />}
         title="Delete account"
         titleColor="error"
-        onPress={() => router.push('/profile/delete-account')}
+        onPress={() => router.navigate('/profile/delete-account')}
       />
     </RowCard>
   );

@@ -27,7 +27,7 @@ function UploadsRow() {
           : 'What you shared, and its status'
       }
       trailing={uploadCount > 0 ? <CountBadge count={uploadCount} /> : undefined}
-      onPress={() => router.push('/uploads')}
+      onPress={() => router.navigate('/uploads')}
     />
   );
 }
@@ -46,7 +46,7 @@ export function ProfileScreen() {
             leading={<IconTile icon={GraduationCap} />}
             title="Faculty and level"
             subtitle={studiesLabel || 'Not set'}
-            onPress={() => router.push('/profile/edit')}
+            onPress={() => router.navigate('/profile/edit')}
           />
           {user && <UploadsRow />}
           {user?.role === 'moderator' && <ModerationRow />}
@@ -54,7 +54,7 @@ export function ProfileScreen() {
             <ListRow
               leading={<IconTile icon={UserRoundX} />}
               title="Blocked students"
-              onPress={() => router.push('/profile/blocked')}
+              onPress={() => router.navigate('/profile/blocked')}
             />
           )}
         </RowCard>

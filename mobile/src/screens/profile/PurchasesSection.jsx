@@ -30,7 +30,7 @@ function SubscriptionRow({ subscription }) {
   const stateProps =
     status === 'active'
       ? { trailing: <Badge label="Active" tone="success" /> }
-      : { onPress: () => router.push(getPaywallHref('subscription')) };
+      : { onPress: () => router.navigate(getPaywallHref('subscription')) };
   return (
     <ListRow
       {...stateProps}
@@ -71,7 +71,7 @@ function OwnedKeysCard() {
       title="Your answer keys"
       action={
         entitlements.length > MAX_DISPLAYED_KEY_COUNT && (
-          <LinkButton label="See all" onPress={() => router.push('/profile/keys')} />
+          <LinkButton label="See all" onPress={() => router.navigate('/profile/keys')} />
         )
       }
     >

@@ -1,11 +1,14 @@
 import { addEmptyOption, useCatalogueOptions } from '../../components/catalogueOptions';
+import { RetryBanner } from '../../components/PagedList';
 import { useCourseDropdown } from '../../components/useCourseDropdown';
 import { MATERIAL_TYPES } from '../../lib/materials';
 import { ChipRow, SelectChip } from '../../ui';
 
 /** `onChange` receives the filters that changed. */
 export function SearchFilters({ filters, onChange }) {
-  const { facultyOptions, departmentOptions, levelOptions } = useCatalogueOptions(filters.faculty);
+  const { facultyOptions, departmentOptions, levelOptions, loadError, reloadOptions } =
+    useCatalogueOptions(filters.faculty);
+  const optionsStatus = loadError && <RetryBanner error={loadError} onRetry={reloadOptions} />;
   const courseDropdown = useCourseDropdown({
     filters: { faculty: filters.faculty, department: filters.department, level: filters.level },
     emptyOptionLabel: 'All courses',
@@ -15,6 +18,7 @@ export function SearchFilters({ filters, onChange }) {
       <SelectChip
         label="Faculty"
         options={addEmptyOption('All faculties', facultyOptions)}
+        status={optionsStatus}
         value={filters.faculty}
         onChange={(faculty) => onChange({ faculty, department: null })}
       />
@@ -27,6 +31,7 @@ export function SearchFilters({ filters, onChange }) {
       <SelectChip
         label="Department"
         options={addEmptyOption('All departments', departmentOptions)}
+        status={optionsStatus}
         value={filters.department}
         onChange={(department) => onChange({ department })}
       />

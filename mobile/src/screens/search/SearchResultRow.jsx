@@ -34,7 +34,7 @@ export function SearchResultRow({ material }) {
   return (
     <MaterialRow
       material={material}
-      onPress={() => router.push(getReaderHref({ kind: 'material', id }, textMatch.page))}
+      onPress={() => router.navigate(getReaderHref({ kind: 'material', id }, textMatch.page))}
     >
       <Snippet textMatch={textMatch} />
     </MaterialRow>

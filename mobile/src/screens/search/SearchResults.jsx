@@ -28,6 +28,9 @@ function formatResultCount({ status, materials, query }) {
   if (status === 'loading') {
     return 'Searching…';
   }
+  if (materials.length === 0) {
+    return null;
+  }
   if (status !== 'loaded') {
     return formatCount(materials.length, 'download');
   }
@@ -43,7 +46,7 @@ function CourseResult({ course }) {
         leading={<IconTile icon={GraduationCap} />}
         title={`Everything for ${course.code}`}
         subtitle={joinDetails(course.title, formatCount(course.materialCount, 'material'))}
-        onPress={() => router.push(`/courses/${course.id}`)}
+        onPress={() => router.navigate(`/courses/${course.id}`)}
       />
     </RowCard>
   );
@@ -55,7 +58,7 @@ export function SearchResults({ text, filters, onClearFilters }) {
   const search = useMaterialSearch(text, filters);
   const matchedCourse = search.status === 'loaded' ? search.query.data.matchedCourse : null;
   const hasFilters = Object.values(filters).some(Boolean);
-  const prefill = { courseCode: matchedCourse?.code, type: filters.type };
+  const prefill = { courseCode: matchedCourse?.code ?? filters.course, type: filters.type };
 
   useEffect(() => {
     listRef.current.scrollToTop();

@@ -46,8 +46,8 @@ export function NameStep() {
         />
         <InlineMessage text={terms.fieldState.error?.message} />
         <Row gap="lg" isWrapping>
-          <LinkButton label="Read the terms" onPress={() => router.push('/legal/terms')} />
-          <LinkButton label="Privacy notice" onPress={() => router.push('/legal/privacy')} />
+          <LinkButton label="Read the terms" onPress={() => router.navigate('/legal/terms')} />
+          <LinkButton label="Privacy notice" onPress={() => router.navigate('/legal/privacy')} />
         </Row>
       </Column>
     </StepLayout>

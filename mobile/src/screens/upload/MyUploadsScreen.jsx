@@ -15,7 +15,7 @@ import { useMarkUploadsSeen, useMyUploads } from '../../queries/uploads';
 import { Button, EmptyState, IconButton, Screen, TopBar } from '../../ui';
 
 function openUploadForm() {
-  router.push('/uploads/new');
+  router.navigate('/uploads/new');
 }
 
 /** Clears the unread badge once the student has a current list in front of them. */

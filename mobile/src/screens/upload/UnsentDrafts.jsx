@@ -16,7 +16,7 @@ function DraftRow({ draft: { target, attachments } }) {
       leading={<IconTile icon={FilePen} tone="warning" />}
       title={joinDetails(courseCode ?? TITLES_BY_KIND[target.kind], sessionYear)}
       subtitle={describeAttachments(attachments)}
-      onPress={() => router.push(target.href)}
+      onPress={() => router.navigate(target.href)}
     />
   );
 }

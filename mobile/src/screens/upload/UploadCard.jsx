@@ -19,7 +19,7 @@ function RejectionDetails({ upload }) {
           label="Correct and resend"
           variant="outlined"
           size="small"
-          onPress={() => router.push(resendHref)}
+          onPress={() => router.navigate(resendHref)}
         />
       )}
     </Column>
@@ -35,7 +35,7 @@ export function UploadCard({ upload }) {
   return (
     <RowCard>
       <Column>
-        <DocumentRow document={document} onPress={() => router.push(href)}>
+        <DocumentRow document={document} onPress={() => router.navigate(href)}>
           <Row gap="sm" isWrapping>
             {upload.isTakenDown ? (
               <Badge label="Taken down" tone="error" icon={Ban} />

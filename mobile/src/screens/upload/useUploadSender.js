@@ -1,12 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { CATALOGUE_QUERY_KEY } from '../../api/queryKeys';
+import { CATALOGUE_QUERY_KEY, invalidateQueryKeys, REQUESTS_QUERY_KEY } from '../../api/queryKeys';
 import { sendUpload } from '../../operations/sendUpload';
 import { MODERATION_QUERY_KEY } from '../../queries/moderation';
-import { REQUESTS_QUERY_KEY } from '../../queries/requests';
 import { MY_UPLOADS_QUERY_KEY } from '../../queries/uploads';
-import { invalidateQueryKeys } from '../../queries/useInvalidatingMutation';
 import { useOperation } from '../../queries/useOperation';
 
 const CHANGED_QUERY_KEYS = [CATALOGUE_QUERY_KEY, REQUESTS_QUERY_KEY, MODERATION_QUERY_KEY];

@@ -67,12 +67,12 @@ export function WelcomeScreen() {
         <Button
           label="Start browsing"
           size="large"
-          onPress={() => router.push('/welcome/studies')}
+          onPress={() => router.navigate('/welcome/studies')}
         />
         <Button
           label="Sign in"
           variant="outlined"
-          onPress={() => router.push('/sign-in?reason=welcome')}
+          onPress={() => router.navigate('/sign-in?reason=welcome')}
         />
       </ScreenFooter>
     </Screen>
