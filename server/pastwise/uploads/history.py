@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pastwise.accounts.models import User
 from pastwise.catalogue.models import AnswerKey, Material, Solution
 from pastwise.catalogue.schemas import CourseSummary, SubmissionResponse
+from pastwise.community.request_uploads import fetch_linked_request_ids
 from pastwise.core.pagination import PAGE_SIZE, Page, encode_cursor, fetch_page_by_time
 from pastwise.uploads.schemas import SubmissionKind, UploadSummary
 
@@ -27,7 +28,9 @@ def get_material_id(upload: Upload) -> uuid.UUID | None:
 
 
 def summarize_upload(
-    upload: Upload, materials_by_id: Mapping[uuid.UUID | None, Material]
+    upload: Upload,
+    materials_by_id: Mapping[uuid.UUID | None, Material],
+    linked_request_id: uuid.UUID | None,
 ) -> UploadSummary:
     material = materials_by_id.get(get_material_id(upload))
     details = materials_by_id[upload.material_id] if isinstance(upload, AnswerKey) else upload
@@ -41,7 +44,7 @@ def summarize_upload(
         type=material.type if material else None,
         thumbnail_key=upload.document.thumbnail_key,
         material_id=get_material_id(upload),
-        request_id=upload.request_id if isinstance(upload, Solution) else None,
+        request_id=upload.request_id if isinstance(upload, Solution) else linked_request_id,
     )
 
 
@@ -74,5 +77,10 @@ async def fetch_upload_page(
     materials_by_id: dict[uuid.UUID | None, Material] = {
         material.id: material for material in materials
     }
-    items = [summarize_upload(upload, materials_by_id) for upload in uploads]
+    request_ids = await fetch_linked_request_ids(
+        db_session, [upload.id for upload in uploads], author
+    )
+    items = [
+        summarize_upload(upload, materials_by_id, request_ids.get(upload.id)) for upload in uploads
+    ]
     return Page(items=items, next_cursor=next_cursor)

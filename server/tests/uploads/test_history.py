@@ -1,6 +1,8 @@
 import pytest
 
 from pastwise.core.clock import get_current_time
+from tests.community.post_factory import create_request
+from tests.factory import build_pdf
 
 
 async def test_list_holds_every_kind_newest_first(moderator, factory):
@@ -58,3 +60,18 @@ async def test_cursor_returns_each_upload_once(student, factory, material_count,
     listed_ids = [item["id"] for item in first_page["items"] + second_page["items"]]
     assert listed_ids == sorted((str(upload.id) for upload in uploads), reverse=True)
     assert second_page["nextCursor"] is None
+
+
+@pytest.mark.parametrize(("state", "is_linked"), [("open", True), ("closed", False)])
+async def test_rejected_material_names_its_request_unless_closed(
+    client, factory, student, moderator, state, is_linked
+):
+    request = await create_request(factory, state=state)
+    upload = await student.upload_material(build_pdf("Question 1"), requestId=request.id)
+    path = f"/moderation/{upload.json()['id']}/reject"
+    await client.post(path, json={"reason": "Blurred"}, headers=moderator.headers)
+
+    [item] = (await student.list_uploads())["items"]
+
+    assert item["status"] == "rejected"
+    assert item["requestId"] == (str(request.id) if is_linked else None)
