@@ -30,20 +30,20 @@ from pastwise.core.errors import NotFoundError
 
 # Offered as filters even when no course has them.
 DEFAULT_LEVELS = frozenset({100, 200, 300, 400, 500})
+COURSE_MATERIAL_COUNT = (
+    select(func.count())
+    .where(Material.course_id == Course.id, is_approved(Material))
+    .correlate(Course)
+    .scalar_subquery()
+)
 
 
 @functools.cache
 def select_courses() -> Select[Course]:
     """Select courses with `material_count` loaded."""
-    material_count = (
-        select(func.count())
-        .where(Material.course_id == Course.id, is_approved(Material))
-        .correlate(Course)
-        .scalar_subquery()
-    )
     return (
         select(Course)
-        .options(with_expression(Course.material_count, material_count))
+        .options(with_expression(Course.material_count, COURSE_MATERIAL_COUNT))
         .execution_options(populate_existing=True)
     )
 

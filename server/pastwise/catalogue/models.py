@@ -5,15 +5,19 @@ from typing import TYPE_CHECKING
 
 from sqlalchemy import (
     CheckConstraint,
+    ColumnElement,
     Computed,
     ForeignKey,
     Index,
     Text,
     UniqueConstraint,
+    case,
     exists,
+    select,
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import (
     Mapped,
     column_property,
@@ -164,13 +168,25 @@ class Submission(Base):
     def author(cls) -> Mapped[User | None]:
         return relationship(lazy="joined")
 
-    @property
+    @hybrid_property
     def author_name(self) -> str | None:
         if self.is_imported:
             return None
         if self.author is None or self.author.is_suspended:
             return DELETED_AUTHOR_NAME
         return self.author.display_name
+
+    @author_name.inplace.expression
+    @classmethod
+    def select_author_name(cls) -> ColumnElement[str | None]:
+        active_author = select(User.display_name).where(
+            User.id == cls.author_id, User.suspended_at.is_(None)
+        )
+        return case(
+            (cls.is_imported, None),
+            (~active_author.exists(), DELETED_AUTHOR_NAME),
+            else_=active_author.scalar_subquery(),
+        )
 
 
 def create_submission_constraints(table_name: str) -> tuple[CheckConstraint, Index]:

@@ -12,14 +12,16 @@ from pastwise.catalogue.models import Course, CourseCode, Department, Material
 from pastwise.catalogue.schemas import CourseSearchParameters, MaterialSearchParameters
 from pastwise.catalogue.search.query_parser import ParsedQuery
 from pastwise.catalogue.session_years import validate_session_year
-from pastwise.catalogue.visibility import is_approved
 
 Condition = ColumnElement[bool]
+
+# One instance, because SQLAlchemy caches a type's processors per instance.
+UUID_ARRAY = ARRAY(Uuid)
 
 
 def is_any_of(column: InstrumentedAttribute[uuid.UUID], ids: Sequence[uuid.UUID]) -> Condition:
     """Bind `ids` as one array, so that the statement is the same for any number of them."""
-    return column == any_(literal(ids, ARRAY(Uuid)))
+    return column == any_(literal(ids, UUID_ARRAY))
 
 
 def has_course_code(course_code: str) -> Condition:
@@ -59,7 +61,7 @@ def build_hint_filters(query: ParsedQuery) -> list[Condition]:
 def build_material_filters(
     parameters: MaterialSearchParameters, course_filters: Sequence[Condition]
 ) -> list[Condition]:
-    filters = [is_approved(Material)]
+    filters: list[Condition] = []
     if course_filters:
         filters.append(Material.course_id.in_(select(Course.id).where(*course_filters)))
     if parameters.type:

@@ -1,18 +1,17 @@
 """Material search."""
 
+import uuid
 from collections.abc import Sequence
 from dataclasses import replace
 
 from pydantic import TypeAdapter
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pastwise.catalogue.details import select_courses
-from pastwise.catalogue.models import Course, Material
+from pastwise.catalogue.models import Course
 from pastwise.catalogue.schemas import (
     MaterialSearchPage,
     MaterialSearchParameters,
-    MaterialSearchResult,
 )
 from pastwise.catalogue.search.filters import (
     build_course_filters,
@@ -21,13 +20,13 @@ from pastwise.catalogue.search.filters import (
 )
 from pastwise.catalogue.search.query_resolver import ResolvedQuery, resolve_query
 from pastwise.catalogue.search.ranking import Hit, Position, fetch_hits
+from pastwise.catalogue.search.results import fetch_result_page
 from pastwise.catalogue.search.snippets import fetch_text_matches
 from pastwise.catalogue.search.tiers import TierRank
 from pastwise.core.pagination import PAGE_SIZE, decode_cursor, encode_cursor
 from pastwise.core.settings import Settings
 
 POSITION_ADAPTER = TypeAdapter(Position)
-MATERIALS_BY_ID = select(Material).where(Material.id == any_(bindparam("material_ids")))
 
 
 async def find_hits(
@@ -46,28 +45,26 @@ async def find_hits(
     return hits
 
 
-async def load_results(db_session: AsyncSession, hits: Sequence[Hit]) -> list[MaterialSearchResult]:
-    material_ids = [hit.position.material_id for hit in hits]
-    text_matches = await fetch_text_matches(db_session, hits)
-    materials = await db_session.scalars(MATERIALS_BY_ID, {"material_ids": material_ids})
-    results = []
-    for material in sorted(materials, key=lambda material: material_ids.index(material.id)):
-        result = MaterialSearchResult.model_validate(material)
-        result.text_match = text_matches.get(material.document_id)
-        results.append(result)
-    return results
-
-
-async def find_matched_course(
+async def find_matched_course_id(
     db_session: AsyncSession, query: ResolvedQuery, parameters: MaterialSearchParameters
-) -> Course | None:
+) -> uuid.UUID | None:
     if parameters.cursor is not None:
         return None
     if parameters.course:
-        return await db_session.scalar(select_courses().where(has_course_code(parameters.course)))
-    if query.named_course_id:
-        return await db_session.scalar(select_courses().where(Course.id == query.named_course_id))
-    return None
+        return await db_session.scalar(select(Course.id).where(has_course_code(parameters.course)))
+    return query.named_course_id
+
+
+async def load_page(
+    db_session: AsyncSession, hits: Sequence[Hit], matched_course_id: uuid.UUID | None
+) -> MaterialSearchPage:
+    document_ids = {hit.position.material_id: hit.document_id for hit in hits}
+    text_matches = await fetch_text_matches(db_session, hits)
+    page = await fetch_result_page(db_session, list(document_ids), matched_course_id)
+    if text_matches:
+        for item in page.items:
+            item.text_match = text_matches.get(document_ids[item.id])
+    return page
 
 
 async def search_materials(
@@ -78,8 +75,8 @@ async def search_materials(
         course_filters.append(has_course_code(parameters.course))
     query = await resolve_query(db_session, settings, parameters.q, course_filters)
     hits = await find_hits(db_session, query, parameters)
-    return MaterialSearchPage(
-        items=await load_results(db_session, hits[:PAGE_SIZE]),
-        next_cursor=encode_cursor(*hits[PAGE_SIZE - 1].position) if len(hits) > PAGE_SIZE else None,
-        matched_course=await find_matched_course(db_session, query, parameters),
-    )
+    matched_course_id = await find_matched_course_id(db_session, query, parameters)
+    page = await load_page(db_session, hits[:PAGE_SIZE], matched_course_id)
+    if len(hits) > PAGE_SIZE:
+        page.next_cursor = encode_cursor(*hits[PAGE_SIZE - 1].position)
+    return page

@@ -18,7 +18,6 @@ from pastwise.catalogue.search.query_parser import (
     split_terms,
     split_words,
 )
-from pastwise.catalogue.search.text_queries import configure_text_search
 from pastwise.catalogue.search.title_matching import (
     TitleMatch,
     is_in_course_title,
@@ -71,7 +70,6 @@ async def resolve_query(
     if not terms:
         return ResolvedQuery(replace(query, text=""), filters, code_match.course_ids, TitleMatch())
 
-    await configure_text_search(db_session)
     if query.material_type:
         untyped_query = parse_query(remaining_text, has_type_hint=False)
         if await is_in_course_title(db_session, untyped_query.text, filters):

@@ -1,20 +1,37 @@
 """Reads one page of hits from a sequence of tiers, with a keyset position."""
 
+import functools
 import uuid
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from typing import Annotated, NamedTuple
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Integer, Select, case, cast, literal_column, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    case,
+    cast,
+    desc,
+    literal_column,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pastwise.catalogue.models import MATERIAL_SORT_KEY, Material
+from pastwise.catalogue.models import (
+    MATERIAL_SORT_COLUMNS,
+    MATERIAL_SORT_KEY,
+    Material,
+    MaterialType,
+)
 from pastwise.catalogue.search.filters import Condition
 from pastwise.catalogue.search.query_parser import ParsedQuery
 from pastwise.catalogue.search.query_resolver import ResolvedQuery
 from pastwise.catalogue.search.text_queries import TextQuery, match_page_without_index
 from pastwise.catalogue.search.tiers import Tier, TierRank, generate_tiers
+from pastwise.catalogue.visibility import is_approved
 from pastwise.core.pagination import PAGE_SIZE
 from pastwise.core.schemas import InputText
 from pastwise.storage.models import DocumentPage
@@ -27,6 +44,9 @@ PROBE_MATERIAL_COUNT = 300
 
 # The columns are the sort key, followed by the document id.
 CandidateSelect = Select[int, str, bool, uuid.UUID, uuid.UUID]
+CANDIDATE_ORDER: list[ColumnElement[object]] = [
+    desc(name) for name in ["hint_score", *MATERIAL_SORT_COLUMNS]
+]
 
 
 class Position(NamedTuple):
@@ -46,19 +66,22 @@ class Hit:
     tier: Tier
 
 
-def build_hint_score(query: ParsedQuery) -> ColumnElement[int]:
+@functools.lru_cache
+def select_sort_keys(
+    material_type: MaterialType | None, session_years: tuple[str, ...]
+) -> CandidateSelect:
     # The planner removes a constant from the sort key, so a query without hints uses the index.
     score: ColumnElement[int] = cast(literal_column("0"), Integer)
-    if query.material_type:
-        score += case((Material.type == query.material_type, TYPE_SCORE), else_=0)
-    for session_year, session_score in zip(query.session_years, SESSION_SCORES, strict=False):
+    if material_type:
+        score += case((Material.type == material_type, TYPE_SCORE), else_=0)
+    for session_year, session_score in zip(session_years, SESSION_SCORES, strict=False):
         score += case((Material.session_year == session_year, session_score), else_=0)
-    return score
+    statement = select(score.label("hint_score"), *MATERIAL_SORT_KEY, Material.document_id)
+    return statement.where(is_approved(Material))
 
 
 def sort_candidates(candidates: CandidateSelect) -> CandidateSelect:
-    *sort_key, _document_id = candidates.selected_columns
-    return candidates.order_by(*(column.desc() for column in sort_key))
+    return candidates.order_by(*CANDIDATE_ORDER)
 
 
 def filter_by_pages(
@@ -120,12 +143,10 @@ async def fetch_tier_hits(
 def select_candidates(
     query: ParsedQuery, filters: Sequence[Condition], tier: Tier, start: Position | None
 ) -> CandidateSelect:
-    hint_score = build_hint_score(query)
-    candidates = select(
-        hint_score.label("hint_score"), *MATERIAL_SORT_KEY, Material.document_id
-    ).where(*filters)
+    candidates = select_sort_keys(query.material_type, query.session_years).where(*filters)
     if start and tier.rank == start.tier_rank:
-        return candidates.where(tuple_(hint_score, *MATERIAL_SORT_KEY) < start[1:])
+        *sort_key, _document_id = candidates.selected_columns
+        return candidates.where(tuple_(*sort_key) < start[1:])
     return candidates
 
 

@@ -3,7 +3,7 @@
 import re
 from typing import Any
 
-from sqlalchemy import ColumnElement, Text, cast, func, literal_column, select
+from sqlalchemy import BindParameter, ColumnElement, Text, cast, func, literal_column, select
 from sqlalchemy.dialects.postgresql import REGCONFIG, TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,6 +11,7 @@ from pastwise.catalogue.search.query_parser import split_terms, split_words
 from pastwise.storage.models import DocumentPage
 
 TextQuery = ColumnElement[Any]
+TextArgument = str | BindParameter[str]
 
 ENGLISH_CONFIGURATION = literal_column("'english_unaccented'", REGCONFIG)
 SIMPLE_CONFIGURATION = literal_column("'simple_unaccented'", REGCONFIG)
@@ -37,18 +38,27 @@ async def configure_text_search(db_session: AsyncSession) -> None:
     await db_session.execute(CONFIGURATION_STATEMENT)
 
 
-def build_title_query(text: str) -> TextQuery:
-    """Match a title that has every term as a prefix, or every term by its stem."""
+def get_title_parameters(text: str) -> dict[str, str]:
+    """Return the arguments of `combine_title_queries`."""
     terms = split_terms(text) or split_words(text)
     # Terms hold only letters and digits, so they cannot contain tsquery operators.
     prefixes = [
         f"({term} | {ROMAN_NUMERALS[term]})" if term in ROMAN_NUMERALS else f"{term}:*"
         for term in terms
     ]
+    return {"prefixes": " & ".join(prefixes), "terms": " ".join(terms)}
+
+
+def combine_title_queries(prefixes: TextArgument, terms: TextArgument) -> TextQuery:
     return func.tsquery_or(
-        func.to_tsquery(SIMPLE_CONFIGURATION, " & ".join(prefixes)),
-        func.plainto_tsquery(ENGLISH_CONFIGURATION, " ".join(terms)),
+        func.to_tsquery(SIMPLE_CONFIGURATION, prefixes),
+        func.plainto_tsquery(ENGLISH_CONFIGURATION, terms),
     )
+
+
+def build_title_query(text: str) -> TextQuery:
+    """Match a title that has every term as a prefix, or every term by its stem."""
+    return combine_title_queries(**get_title_parameters(text))
 
 
 def split_compounds(text: str) -> str:

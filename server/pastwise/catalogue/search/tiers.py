@@ -16,6 +16,7 @@ from pastwise.catalogue.search.text_queries import (
     build_all_words_query,
     build_phrase_query,
     build_title_query,
+    configure_text_search,
     count_pages_with_words,
 )
 from pastwise.storage.models import DocumentPage
@@ -75,6 +76,7 @@ async def generate_tiers(db_session: AsyncSession, query: ResolvedQuery) -> Asyn
         yield Tier(TierRank.EXACT_COURSE, is_any_of(Material.course_id, exact_ids))
     if partial_ids := query.title_match.partial_ids:
         yield Tier(TierRank.COURSE_TITLE, is_any_of(Material.course_id, partial_ids))
+    await configure_text_search(db_session)
     has_matching_title = Material.title_vector.bool_op("@@")(build_title_query(text))
     yield Tier(TierRank.MATERIAL_TITLE, has_matching_title)
     async for tier in generate_page_tiers(db_session, query.parsed):

@@ -4,13 +4,19 @@ import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pastwise.catalogue.models import Course
 from pastwise.catalogue.search.filters import Condition
 from pastwise.catalogue.search.query_parser import split_terms
-from pastwise.catalogue.search.text_queries import build_title_query, count_pages_with_words
+from pastwise.catalogue.search.text_queries import (
+    build_title_query,
+    combine_title_queries,
+    configure_text_search,
+    count_pages_with_words,
+    get_title_parameters,
+)
 
 # A shorter word has too few trigrams to distinguish a typo from another word: "heap", "heat".
 MIN_TYPO_LENGTH = 5
@@ -18,6 +24,16 @@ MIN_COMPARED_TERM_LENGTH = 4
 MIN_TERM_SIMILARITY = 0.3
 # Text that occurs on more pages than this is correctly spelled.
 MAX_TYPO_PAGE_COUNT = 50
+
+IS_EXACT_MATCH = or_(
+    func.lower(func.unaccent(Course.title)) == bindparam("text"),
+    func.lower(func.split_part(Course.code, " ", 1)) == bindparam("text"),
+)
+MATCHING_COURSES = select(Course.id, IS_EXACT_MATCH).where(
+    Course.search_vector.bool_op("@@")(
+        combine_title_queries(bindparam("prefixes"), bindparam("terms"))
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -47,6 +63,7 @@ async def match_misspelled_title(
     terms = [term for term in split_terms(text) if len(term) >= MIN_COMPARED_TERM_LENGTH]
     if not any(term.isalpha() and len(term) >= MIN_TYPO_LENGTH for term in terms):
         return []
+    await configure_text_search(db_session)
     statement = (
         select(Course.id)
         .where(
@@ -67,14 +84,8 @@ async def match_misspelled_title(
 async def match_course_titles(
     db_session: AsyncSession, text: str, filters: Sequence[Condition]
 ) -> TitleMatch:
-    is_exact = or_(
-        func.lower(func.unaccent(Course.title)) == text,
-        func.lower(func.split_part(Course.code, " ", 1)) == text,
-    )
-    statement = select(Course.id, is_exact).where(
-        Course.search_vector.bool_op("@@")(build_title_query(text)), *filters
-    )
-    rows = (await db_session.execute(statement)).all()
+    statement = MATCHING_COURSES.where(*filters) if filters else MATCHING_COURSES
+    rows = (await db_session.execute(statement, {"text": text, **get_title_parameters(text)})).all()
     if not rows:
         return TitleMatch(partial_ids=await match_misspelled_title(db_session, text, filters))
     return TitleMatch(
