@@ -36,6 +36,10 @@ function failWith(axiosCode) {
   return () => Promise.reject(new AxiosError('no response', axiosCode));
 }
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 describe('the API client', () => {
   it('sends the session headers', async () => {
     const { api, adapter } = createClient(respondWith(200, {}));
