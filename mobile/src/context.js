@@ -2,7 +2,7 @@ import { createContext, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { selectCurrentUser } from './stores/session';
+import { selectCurrentUser, selectHasCompleteAccount } from './stores/session';
 
 export const DependenciesContext = createContext(null);
 
@@ -18,6 +18,14 @@ export function useAppStore(storeName, selector) {
 
 export function useCurrentUser() {
   return useAppStore('session', selectCurrentUser);
+}
+
+export function useHasCompleteAccount() {
+  return useAppStore('session', selectHasCompleteAccount);
+}
+
+export function useIsModerator() {
+  return useCurrentUser()?.role === 'moderator';
 }
 
 /** False only when the phone reports no connection. A request can still fail while it is true. */

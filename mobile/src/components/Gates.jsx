@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import LogIn from 'lucide-react-native/icons/log-in';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { useAppStore, useIsOnline } from '../context';
-import { selectHasCompleteAccount } from '../stores/session';
-import { Button, EmptyState, openTab, ScrollArea } from '../ui';
+import { useHasCompleteAccount, useIsModerator, useIsOnline } from '../context';
+import { Button, EmptyState, goHome, openTab, ScrollArea } from '../ui';
 
 /** Replaces `children` with `message` while the phone reports no connection. */
 export function OnlineGate({ message, children }) {
@@ -22,7 +22,7 @@ export function OnlineGate({ message, children }) {
 
 /** Replaces `children` with `message` and a sign-in button until the student has an account. */
 export function AccountGate({ message, children }) {
-  if (useAppStore('session', selectHasCompleteAccount)) {
+  if (useHasCompleteAccount()) {
     return children;
   }
   return (
@@ -31,5 +31,25 @@ export function AccountGate({ message, children }) {
         <Button label="Sign in" onPress={() => router.navigate('/sign-in')} />
       </EmptyState>
     </ScrollArea>
+  );
+}
+
+/** Mounts `children` only for a moderator. Anyone else can arrive here by a deep link. */
+export function ModeratorGate({ children }) {
+  if (useIsModerator()) {
+    return children;
+  }
+  return (
+    <AccountGate message="This part of Pastwise is for moderators.">
+      <ScrollArea>
+        <EmptyState
+          icon={ShieldCheck}
+          title="For moderators only"
+          message="This is where moderators check uploads and reports. You can follow your own uploads from your profile."
+        >
+          <Button label="Go to Home" onPress={goHome} />
+        </EmptyState>
+      </ScrollArea>
+    </AccountGate>
   );
 }

@@ -1,10 +1,5 @@
-import { getErrorText } from '../lib/errorText';
-import { Banner, List, Spinner } from '../ui';
-import { QueryBoundary, RetryLink } from './QueryStates';
-
-export function RetryBanner({ error, onRetry }) {
-  return <Banner text={getErrorText(error)} action={<RetryLink onRetry={onRetry} />} />;
-}
+import { List, Spinner } from '../ui';
+import { QueryBoundary, RetryBanner } from './QueryStates';
 
 export function NextPageStatus({ query }) {
   if (query.isFetchingNextPage) {

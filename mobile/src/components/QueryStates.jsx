@@ -3,9 +3,19 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { useIsOnline } from '../context';
 import { isConnectionError } from '../lib/errors';
 import { getErrorText } from '../lib/errorText';
-import { Button, EmptyState, goBack, LinkButton, ScrollArea, SkeletonRows, Spinner } from '../ui';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  goBack,
+  LinkButton,
+  ScrollArea,
+  SkeletonRows,
+  Spinner,
+} from '../ui';
 
 /** A query that has data keeps its error during a refetch, so the control shows the progress. */
 function useRetry(onRetry) {
@@ -57,4 +67,19 @@ export function QueryBoundary({ query, skeleton = <SkeletonRows />, children }) 
       {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton}
     </ScrollArea>
   );
+}
+
+export function RetryBanner({ error, onRetry }) {
+  return <Banner text={getErrorText(error)} action={<RetryLink onRetry={onRetry} />} />;
+}
+
+/** Says why a screen shows saved data instead of the server's. */
+export function SavedCopyBanner({ query: { error, refetch } }) {
+  if (!useIsOnline() || isConnectionError(error)) {
+    return <Banner icon={WifiOff} text="You're offline. Showing what's saved on this phone." />;
+  }
+  if (error?.status === 404) {
+    return <Banner text={`${getErrorText(error)} Anything you saved stays on this phone.`} />;
+  }
+  return error && <RetryBanner error={error} onRetry={refetch} />;
 }

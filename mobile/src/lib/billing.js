@@ -22,11 +22,6 @@ export function isBillingUnavailable(error) {
   return error?.code === 'billing_unavailable';
 }
 
-/** `option` is the preselected product: `key` or `subscription`. */
-export function getPaywallHref(option, answerKeyId) {
-  return buildHref('/paywall', { option, answerKeyId });
-}
-
 export function getManageSubscriptionUrl(store, androidPackageName) {
   if (store === 'app_store') {
     return 'https://apps.apple.com/account/subscriptions';

@@ -18,3 +18,7 @@ export function isConnectionError(error) {
 export function isTransientError(error) {
   return isConnectionError(error) || error?.status >= 500;
 }
+
+export function isLimitError(error) {
+  return error?.code === 'open_limit_reached' || error?.code === 'download_limit_reached';
+}

@@ -1,7 +1,6 @@
 import { describeDocument } from './documents';
 import { formatNaira, joinDetails } from './format';
 import { REPORT_TARGETS } from './reports';
-import { buildHref } from './routes';
 
 /** `countName` is a field of the queue's `counts`. */
 export const ITEM_KINDS = [
@@ -19,11 +18,6 @@ export const ITEM_KINDS = [
 
 export function sumQueueCounts(counts) {
   return Object.values(counts).reduce((total, count) => total + count, 0);
-}
-
-/** `queueKind` is the queue's tab, within which "Review next" continues. */
-export function getReviewHref(itemId, queueKind) {
-  return buildHref(`/moderation/${itemId}`, { kind: queueKind });
 }
 
 export function formatItemKind({ kind, report, isReplacement }) {

@@ -1,4 +1,4 @@
-export const MAX_PRICE_NAIRA = 1_000_000;
+import { MAX_PRICE_NAIRA } from './formLimits';
 
 const PRICE_PATTERN = /^[₦N]?\s*(\d+|\d{1,3}(?:,\d{3})+)(?:\.00)?$/i;
 

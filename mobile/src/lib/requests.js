@@ -1,8 +1,6 @@
 import { formatCount, joinDetails } from './format';
+import { MAX_REQUEST_BODY_LENGTH } from './formLimits';
 import { MATERIAL_TYPES } from './materials';
-
-export const MAX_REQUEST_BODY_LENGTH = 500;
-export const MAX_REPLY_BODY_LENGTH = 1000;
 
 export const REQUEST_STATES = [
   { value: 'open', label: 'Open', tone: 'primary' },

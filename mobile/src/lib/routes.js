@@ -21,3 +21,13 @@ export function getSplitReaderHref(topRef, bottomRef) {
     bottom: bottomRef && getDocumentKey(bottomRef),
   });
 }
+
+/** `option` is the preselected product: `key` or `subscription`. */
+export function getPaywallHref(option, answerKeyId) {
+  return buildHref('/paywall', { option, answerKeyId });
+}
+
+/** `queueKind` is the queue's tab, within which "Review next" continues. */
+export function getReviewHref(itemId, queueKind) {
+  return buildHref(`/moderation/${itemId}`, { kind: queueKind });
+}

@@ -16,7 +16,6 @@ import { buildHref } from './routes';
 
 export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
 export const MAX_PHOTO_COUNT = 20;
-export const MAX_TITLE_LENGTH = 200;
 export const PDF_MEDIA_TYPE = 'application/pdf';
 export const JPEG_MEDIA_TYPE = 'image/jpeg';
 

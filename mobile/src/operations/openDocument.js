@@ -1,12 +1,12 @@
 import { createTemporaryPath } from './documentFiles';
 import { getDownload, removeDownload } from './downloads';
-import { isLimitError, recordOpen } from './quota';
+import { recordOpen } from './quota';
 import { cacheFile, evictCachedFile, isFileCached, reserveCacheEntry } from './readCache';
 import { fetchCurrentDocument, saveDocument } from './savedDocuments';
 import { transferFile } from './transferFile';
 import { rejectOnAbort, rejectOnTimeout } from '../lib/cancellation';
 import { isPublicDocument } from '../lib/documents';
-import { AppError } from '../lib/errors';
+import { AppError, isLimitError } from '../lib/errors';
 
 const DOWNLOAD_OPEN_TIMEOUT_MS = 1000;
 const MIN_PDF_TO_PREVIEW_RATIO = 2;

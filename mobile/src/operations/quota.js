@@ -1,8 +1,5 @@
 import { USAGE_QUERY_KEY } from '../api/queryKeys';
-
-export function isLimitError(error) {
-  return error?.code === 'open_limit_reached' || error?.code === 'download_limit_reached';
-}
+import { isLimitError } from '../lib/errors';
 
 /** Only materials count. Solutions and keys need no grant. */
 async function recordUsage({ queryClient }, { kind, id }, postUsage) {

@@ -2,11 +2,11 @@ import { getCurrentUserId, sendRequestAsUser } from './currentUser';
 import { deleteDocumentFiles } from './documentFiles';
 import { clearEntitlements } from './entitlements';
 import { EXPORT_DIRECTORY } from './exportAccountData';
+import { CATALOGUE_QUERY_KEY, invalidateQueryKeys, REQUESTS_QUERY_KEY } from '../api/queryKeys';
 import { isTransientError } from '../lib/errors';
 import { listPersistedStores } from '../stores/createStores';
 import { DRAFTS_DIRECTORY } from '../stores/drafts';
 import { selectCurrentUser } from '../stores/session';
-import { CATALOGUE_QUERY_KEY, invalidateQueryKeys, REQUESTS_QUERY_KEY } from '../api/queryKeys';
 
 const TOKEN_KEY = 'sessionToken';
 const SIGNED_OUT_TOKEN_KEY = 'signedOutToken';

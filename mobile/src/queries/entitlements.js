@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { useAppStore, useCurrentUser } from '../context';
+import { useAppStore, useCurrentUser, useIsModerator } from '../context';
 import { findSubscription, listKeyEntitlements } from '../lib/entitlements';
 import { selectHasProduct, selectIsSubscriber, selectKeyAccess } from '../stores/entitlements';
 import { selectQueuedReceipts } from '../stores/receipts';
@@ -34,7 +34,7 @@ export function useHasProduct(productId) {
  * are locked until the server answers, and otherwise `locked`.
  */
 export function useKeyAccess(keyId) {
-  const isModerator = useCurrentUser()?.role === 'moderator';
+  const isModerator = useIsModerator();
   const access = useAppStore('entitlements', (state) => selectKeyAccess(state, keyId));
   return isModerator ? 'granted' : access;
 }

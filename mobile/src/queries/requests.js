@@ -3,11 +3,12 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useDependencies } from '../context';
+import { useSignedInCheck } from './account';
 import { UNREAD_QUERY_KEY } from './unread';
 import { useInvalidatingMutation } from './useInvalidatingMutation';
 import { usePagedQuery } from './usePagedQuery';
-import { postReply, postRequest } from '../operations/posts';
 import { REQUESTS_QUERY_KEY } from '../api/queryKeys';
+import { postReply, postRequest } from '../operations/posts';
 
 export const FEED_QUERY_KEY = [...REQUESTS_QUERY_KEY, 'feed'];
 
@@ -21,11 +22,13 @@ export function getThreadQueryKey(requestId) {
 /** `params` are those of `GET /requests`. A feed under another screen defers its refetch. */
 export function useRequestFeed(params) {
   const { api } = useDependencies();
+  const checkSignedIn = useSignedInCheck();
+  const isPublicFeed = !params.isMine && !params.isUnread;
   return usePagedQuery({
     queryKey: [...FEED_QUERY_KEY, params],
     fetchPage: (cursor, signal) => api.listRequests({ ...params, cursor }, signal),
     staleTime: FEED_STALE_TIME_MS,
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && (isPublicFeed || checkSignedIn),
   });
 }
 

@@ -1,5 +1,6 @@
 import { createFakeFiles } from '../../../dev/fakes/files';
 import { buildUser } from '../../../dev/fakes/fixtures';
+import { CATALOGUE_QUERY_KEY } from '../../src/api/queryKeys';
 import { exportAccountData } from '../../src/operations/exportAccountData';
 import {
   deleteAccount,
@@ -17,7 +18,6 @@ import {
   signInAs,
 } from '../support/dependencies';
 import { deferResponse } from '../support/entitlements';
-import { CATALOGUE_QUERY_KEY } from '../../src/api/queryKeys';
 
 const MATERIAL_REF = { kind: 'material', id: 'material-1' };
 const PRIVATE_QUERY_KEY = [...CATALOGUE_QUERY_KEY, 'private'];

@@ -2,9 +2,15 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { buildReply, buildRequest, buildRequestPage } from '../../../dev/fakes/api/community';
 import { buildPage, buildSolution, buildUser } from '../../../dev/fakes/fixtures';
-import { rejectWith } from '../support/dependencies';
-import { enterText, pressControl, renderApp, selectOption } from '../support/renderApp';
 import { signOut } from '../../src/operations/session';
+import { rejectWith } from '../support/dependencies';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  selectOption,
+} from '../support/renderApp';
 
 const user = buildUser();
 const THREAD_URL = '/requests/request-1';

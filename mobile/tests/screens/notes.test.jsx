@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { buildMaterial } from '../../../dev/fakes/fixtures';
-import { UNDO_TIMEOUT_MS } from '../../src/components/NoteUndoBar';
+import { UNDO_TIMEOUT_MS } from '../../src/components/library/NoteUndoBar';
 import { removeDownload } from '../../src/operations/downloads';
 import { AUTOSAVE_DELAY_MS } from '../../src/operations/notes';
 import { saveDocument } from '../../src/operations/savedDocuments';

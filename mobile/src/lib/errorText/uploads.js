@@ -1,3 +1,5 @@
+import { MAX_PHOTO_COUNT } from '../uploads';
+
 const TOO_LARGE_TEXT =
   'That is over the 25 MB limit. Choose a smaller PDF, or take photos of the pages instead.';
 const INTERRUPTED_TEXT = 'The connection dropped before everything arrived. Try again.';
@@ -12,7 +14,7 @@ export const UPLOAD_ERROR_TEXT = {
   attachment_missing: 'A file you added is no longer on this phone. Remove it and add it again.',
   file_too_large: TOO_LARGE_TEXT,
   body_too_large: TOO_LARGE_TEXT,
-  too_many_files: 'One upload holds up to 20 photos. Send the rest as a second upload.',
+  too_many_files: `One upload holds up to ${MAX_PHOTO_COUNT} photos. Send the rest as a second upload.`,
   too_many_pages: 'That PDF has more than 1,000 pages. Split it and send each part.',
   image_too_large: 'That picture is too big. Retake it at a lower camera resolution.',
   empty_file: 'That file is empty. Download or save it again, then choose the new copy.',

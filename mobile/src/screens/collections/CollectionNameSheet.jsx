@@ -1,4 +1,4 @@
-import { useCollectionNameForm } from '../../components/useCollectionNameForm';
+import { useCollectionNameForm } from '../../components/library/useCollectionNameForm';
 import { Button, Sheet } from '../../ui';
 
 /** Closes after `onSave(name)`, and stays open with the error when that throws. */

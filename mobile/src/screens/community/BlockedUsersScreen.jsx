@@ -1,7 +1,7 @@
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 
+import { RestrictedUserList } from '../../components/community/RestrictedUserList';
 import { AccountGate, OnlineGate } from '../../components/Gates';
-import { RestrictedUserList } from '../../components/RestrictedUserList';
 import { formatDate } from '../../lib/dates';
 import { useBlockedUsers, useUnblockUser } from '../../queries/blocks';
 import { Button, EmptyState, openTab, Screen, TopBar } from '../../ui';

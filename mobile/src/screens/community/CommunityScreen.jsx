@@ -9,6 +9,7 @@ import { OnlineGate } from '../../components/Gates';
 import { PagedList } from '../../components/PagedList';
 import { TabHeader } from '../../components/TabHeader';
 import { usePushWithAccount } from '../../components/useRequireAccount';
+import { useCurrentUser } from '../../context';
 import { formatOpenRequestCount } from '../../lib/requests';
 import { buildHref } from '../../lib/routes';
 import { useRequestFeed } from '../../queries/requests';
@@ -37,7 +38,11 @@ function EmptyFeed({ hasFilters, onClearFilters, onAsk }) {
 }
 
 export function CommunityScreen() {
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [selectedFilters, setFilters] = useState(NO_FILTERS);
+  // The tab stays mounted through sign-out, and these two filters need a token.
+  const filters = useCurrentUser()
+    ? selectedFilters
+    : { ...selectedFilters, isMine: false, isUnread: false };
   const query = useRequestFeed(filters);
   const pushWithAccount = usePushWithAccount();
 

@@ -1,5 +1,5 @@
-import { addEmptyOption } from '../../components/catalogueOptions';
-import { useCourseDropdown } from '../../components/useCourseDropdown';
+import { addEmptyOption } from '../../components/forms/catalogueOptions';
+import { useCourseDropdown } from '../../components/forms/useCourseDropdown';
 import { useRequireAccount } from '../../components/useRequireAccount';
 import { REQUEST_STATES } from '../../lib/requests';
 import { useUnreadCounts } from '../../queries/unread';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { MaterialRow } from '../../components/MaterialRow';
+import { MaterialRow } from '../../components/documents/MaterialRow';
 import { useMaterialList } from '../../queries/materials';
 import { LinkButton, RowCard } from '../../ui';
 
@@ -21,7 +21,7 @@ export function MatchingMaterials({ courseCode, type, sessionYear }) {
       title="Already in the catalogue"
       action={
         data.items.length > MAX_ROW_COUNT && (
-          <LinkButton label="See all" onPress={() => router.push(`/courses/${courseId}`)} />
+          <LinkButton label="See all" onPress={() => router.navigate(`/courses/${courseId}`)} />
         )
       }
     >

@@ -3,12 +3,14 @@ import { useWatch } from 'react-hook-form';
 
 import { MatchingMaterials } from './MatchingMaterials';
 import { RequestCard } from './RequestCard';
-import { FormTextField } from '../../components/FormFields';
+import { FieldPair } from '../../components/forms/FieldPair';
+import { FormTextField } from '../../components/forms/FormFields';
+import { CourseSelect, SessionSelect, TypeSelect } from '../../components/forms/MaterialSelects';
+import { useDraftForm } from '../../components/forms/useDraftForm';
 import { AccountGate, OnlineGate } from '../../components/Gates';
-import { CourseSelect, SessionSelect, TypeSelect } from '../../components/MaterialSelects';
-import { useDraftForm } from '../../components/useDraftForm';
 import { getErrorText } from '../../lib/errorText';
-import { MAX_REQUEST_BODY_LENGTH, parseRequestPrefill } from '../../lib/requests';
+import { MAX_REQUEST_BODY_LENGTH } from '../../lib/formLimits';
+import { parseRequestPrefill } from '../../lib/requests';
 import { buildHref } from '../../lib/routes';
 import { usePostRequest, useRequestFeed } from '../../queries/requests';
 import {
@@ -21,7 +23,6 @@ import {
   SectionHeader,
   TopBar,
 } from '../../ui';
-import { FieldPair } from '../upload/FieldPair';
 
 const OWN_OPEN_REQUESTS_FILTER = { isMine: true, state: 'open' };
 

@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState } from 'react';
 
-import { ReportSheet } from '../../components/ReportSheet';
+import { ReportSheet } from '../../components/community/ReportSheet';
 import { useRequireAccount } from '../../components/useRequireAccount';
 import { getErrorText } from '../../lib/errorText';
 import { useBlockUser } from '../../queries/blocks';

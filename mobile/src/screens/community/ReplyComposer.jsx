@@ -6,16 +6,14 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { DocumentPickerSheet } from '../../components/DocumentPickerSheet';
-import { useDraftForm } from '../../components/useDraftForm';
-import { useAppStore } from '../../context';
+import { DocumentPickerSheet } from '../../components/documents/DocumentPickerSheet';
+import { useDraftForm } from '../../components/forms/useDraftForm';
+import { useHasCompleteAccount } from '../../context';
 import { getErrorText } from '../../lib/errorText';
-import { COMMUNITY_ERROR_TEXT } from '../../lib/errorText/community';
 import { joinDetails } from '../../lib/format';
+import { MAX_REPLY_BODY_LENGTH } from '../../lib/formLimits';
 import { formatMaterialTitle } from '../../lib/materials';
-import { MAX_REPLY_BODY_LENGTH } from '../../lib/requests';
 import { usePostReply } from '../../queries/requests';
-import { selectHasCompleteAccount } from '../../stores/session';
 import {
   Banner,
   Button,
@@ -106,11 +104,11 @@ function ReplyForm({ request, onSent }) {
 
 /** The footer of a thread. `onSent` receives the posted reply. */
 export function ReplyComposer({ request, onSent }) {
-  const hasAccount = useAppStore('session', selectHasCompleteAccount);
+  const hasAccount = useHasCompleteAccount();
   if (request.state === 'closed') {
     return (
       <ScreenFooter>
-        <InlineMessage tone="muted" text={COMMUNITY_ERROR_TEXT.request_closed} />
+        <InlineMessage tone="muted" text={getErrorText({ code: 'request_closed' })} />
       </ScreenFooter>
     );
   }
@@ -119,7 +117,11 @@ export function ReplyComposer({ request, onSent }) {
       {hasAccount ? (
         <ReplyForm request={request} onSent={onSent} />
       ) : (
-        <Button label="Sign in to reply" variant="tinted" onPress={() => router.push('/sign-in')} />
+        <Button
+          label="Sign in to reply"
+          variant="tinted"
+          onPress={() => router.navigate('/sign-in')}
+        />
       )}
     </ScreenFooter>
   );

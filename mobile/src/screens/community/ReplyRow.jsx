@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { PostHeader, PostMenuButton } from './PostHeader';
-import { MaterialRow } from '../../components/MaterialRow';
+import { PostHeader, PostMenuButton } from '../../components/community/PostHeader';
+import { MaterialRow } from '../../components/documents/MaterialRow';
 import { Column, createStylesHook, radii, spacing, Text } from '../../ui';
 
 function LinkedMaterial({ material }) {

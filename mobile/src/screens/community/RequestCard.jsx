@@ -26,7 +26,7 @@ export function RequestStateBadge({ state }) {
 export function RequestCard({ request }) {
   const { id, type, course, state, body, authorName, createdAt, isUnread } = request;
   return (
-    <Card onPress={() => router.push(`/requests/${id}`)} style={styles.card}>
+    <Card onPress={() => router.navigate(`/requests/${id}`)} style={styles.card}>
       <View>
         <Row gap="xs" justify="space-between" isWrapping>
           <Text variant="bodyStrong">{formatRequestTitle(request)}</Text>

@@ -1,8 +1,8 @@
 import { AuthorActions } from './AuthorActions';
 import { ContributionCard } from './ContributionCard';
-import { PostHeader, PostMenuButton } from './PostHeader';
 import { RequestStateBadge } from './RequestCard';
-import { SolutionRow } from '../../components/SolutionRow';
+import { PostHeader, PostMenuButton } from '../../components/community/PostHeader';
+import { SolutionRow } from '../../components/documents/SolutionRow';
 import { formatMaterialType } from '../../lib/materials';
 import { Badge, Card, Row, RowCard, SectionHeader, Text } from '../../ui';
 

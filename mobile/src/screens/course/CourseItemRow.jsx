@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-import { MaterialRow } from '../../components/MaterialRow';
-import { SolutionRow } from '../../components/SolutionRow';
+import { MaterialRow } from '../../components/documents/MaterialRow';
+import { SolutionRow } from '../../components/documents/SolutionRow';
 import { formatCount, joinDetails } from '../../lib/format';
 import { buildHref } from '../../lib/routes';
 import { createStylesHook, Icon, LinkButton, ListRow } from '../../ui';

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CourseItemRow } from './CourseItemRow';
 import { DownloadPastQuestions } from './DownloadPastQuestions';
-import { QueryBoundary } from '../../components/QueryStates';
-import { SavedCopyBanner } from '../../components/SavedCopyBanner';
+import { QueryBoundary, SavedCopyBanner } from '../../components/QueryStates';
 import { usePushWithAccount } from '../../components/useRequireAccount';
 import { useAppStore, useDependencies } from '../../context';
 import { listCourseRows } from '../../lib/courseSections';

@@ -1,14 +1,14 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 
-import { DownloadLimitSheet } from '../../components/LimitPrompt';
-import { TransferProgress } from '../../components/TransferProgress';
+import { DownloadLimitSheet } from '../../components/billing/LimitPrompt';
+import { TransferProgress } from '../../components/downloads/TransferProgress';
 import { useAppStore, useDependencies } from '../../context';
 import { getDocumentKey, sumSizeBytes } from '../../lib/documents';
+import { isLimitError } from '../../lib/errors';
 import { getErrorText } from '../../lib/errorText';
 import { formatBytes, formatCount, joinDetails } from '../../lib/format';
 import { cancelDownload, downloadDocuments } from '../../operations/downloads';
-import { isLimitError } from '../../operations/quota';
 import { Banner, Button, InlineMessage } from '../../ui';
 
 export function DownloadPastQuestions({ course }) {

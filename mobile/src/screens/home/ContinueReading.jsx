@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 
-import { Thumbnail } from '../../components/Thumbnail';
+import { Thumbnail } from '../../components/documents/Thumbnail';
 import { describeDocument, getDocumentKey } from '../../lib/documents';
 import { joinDetails } from '../../lib/format';
 import { getReaderHref } from '../../lib/routes';

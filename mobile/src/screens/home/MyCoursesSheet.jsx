@@ -1,7 +1,7 @@
 import PinOff from 'lucide-react-native/icons/pin-off';
 import { View } from 'react-native';
 
-import { useCourseDropdown } from '../../components/useCourseDropdown';
+import { useCourseDropdown } from '../../components/forms/useCourseDropdown';
 import { useAppStore } from '../../context';
 import { getErrorText } from '../../lib/errorText';
 import { pinCourseById } from '../../operations/pinCourse';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { EmptyTrending } from './EmptyTrending';
-import { MaterialRow } from '../../components/MaterialRow';
+import { MaterialRow } from '../../components/documents/MaterialRow';
 import { ErrorState } from '../../components/QueryStates';
 import { useStudiesLabel } from '../../queries/university';
 import { Button, LinkButton, openTab, RowCard, SkeletonRows } from '../../ui';

@@ -1,5 +1,5 @@
 import { EmptyTrending } from './EmptyTrending';
-import { MaterialRow } from '../../components/MaterialRow';
+import { MaterialRow } from '../../components/documents/MaterialRow';
 import { PagedList } from '../../components/PagedList';
 import { useStudies } from '../../context';
 import { useTrendingMaterials } from '../../queries/materials';

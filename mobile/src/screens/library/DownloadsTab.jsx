@@ -4,10 +4,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
-import { DocumentRow } from '../../components/DocumentRow';
-import { DownloadButton } from '../../components/DownloadButton';
-import { RemoveDownloadSheet } from '../../components/RemoveDownloadSheet';
-import { TransferredAmount } from '../../components/TransferProgress';
+import { DocumentRow } from '../../components/documents/DocumentRow';
+import { DownloadButton } from '../../components/downloads/DownloadButton';
+import { RemoveDownloadSheet } from '../../components/downloads/RemoveDownloadSheet';
+import { TransferredAmount } from '../../components/downloads/TransferProgress';
 import { useAppStore, useDependencies } from '../../context';
 import { describeDocument, getDocumentKey, sumSizeBytes } from '../../lib/documents';
 import { getErrorText } from '../../lib/errorText';

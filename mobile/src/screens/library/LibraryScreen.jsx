@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { BookmarksTab } from './BookmarksTab';
 import { DownloadsTab } from './DownloadsTab';
-import { SaveErrorBanner } from '../../components/SaveErrorBanner';
+import { SaveErrorBanner } from '../../components/library/SaveErrorBanner';
 import { TabHeader } from '../../components/TabHeader';
 import { Screen, Tabs } from '../../ui';
 import { CollectionsTab } from '../collections/CollectionsTab';

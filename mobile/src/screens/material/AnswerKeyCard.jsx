@@ -3,9 +3,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
-import { DownloadButton } from '../../components/DownloadButton';
-import { UnlockKeyButton } from '../../components/UnlockKeyButton';
-import { useSubscriptionCheck } from '../../components/useSubscriptionCheck';
+import { UnlockKeyButton } from '../../components/billing/UnlockKeyButton';
+import { useSubscriptionCheck } from '../../components/billing/useSubscriptionCheck';
+import { DownloadButton } from '../../components/downloads/DownloadButton';
 import { formatCount, joinDetails } from '../../lib/format';
 import { getReaderHref } from '../../lib/routes';
 import { useIsSubscriber, useKeyAccess, useMaterialAnswerKey } from '../../queries/entitlements';

@@ -3,8 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import X from 'lucide-react-native/icons/x';
 
 import { ActionTile } from './ActionTile';
-import { TransferProgress } from '../../components/TransferProgress';
-import { useDownloadControl } from '../../components/useDownloadControl';
+import { TransferProgress } from '../../components/downloads/TransferProgress';
+import { useDownloadControl } from '../../components/downloads/useDownloadControl';
 import { getErrorText } from '../../lib/errorText';
 import { useDownloadTask } from '../../queries/transfers';
 import { InlineMessage } from '../../ui';

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionTile } from './ActionTile';
 import { DownloadStatus, DownloadTile } from './DownloadAction';
-import { AddToCollectionSheet } from '../../components/AddToCollectionSheet';
+import { AddToCollectionSheet } from '../../components/library/AddToCollectionSheet';
 import { useAppStore } from '../../context';
 import { getDocumentKey } from '../../lib/documents';
 import { getReaderHref, getSplitReaderHref } from '../../lib/routes';

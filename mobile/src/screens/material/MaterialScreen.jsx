@@ -8,11 +8,10 @@ import { MaterialActions } from './MaterialActions';
 import { MaterialSkeleton, MaterialSummary } from './MaterialSummary';
 import { ModeratorActions } from './ModeratorActions';
 import { SolutionsCard } from './SolutionsCard';
-import { QueryBoundary } from '../../components/QueryStates';
-import { ReportSheet } from '../../components/ReportSheet';
-import { SavedCopyBanner } from '../../components/SavedCopyBanner';
+import { ReportSheet } from '../../components/community/ReportSheet';
+import { QueryBoundary, SavedCopyBanner } from '../../components/QueryStates';
 import { useRequireAccount } from '../../components/useRequireAccount';
-import { useCurrentUser } from '../../context';
+import { useIsModerator } from '../../context';
 import { formatCount } from '../../lib/format';
 import { formatMaterialType } from '../../lib/materials';
 import { buildHref } from '../../lib/routes';
@@ -48,7 +47,7 @@ function CourseLink({ material }) {
 export function MaterialScreen() {
   const { id } = useLocalSearchParams();
   const query = useDocument({ kind: 'material', id });
-  const isModerator = useCurrentUser()?.role === 'moderator';
+  const isModerator = useIsModerator();
   const requireAccount = useRequireAccount();
   const [isReportSheetOpen, setIsReportSheetOpen] = useState(false);
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { StatusBadge } from '../../components/DocumentBadges';
-import { Thumbnail } from '../../components/Thumbnail';
+import { StatusBadge } from '../../components/documents/DocumentBadges';
+import { Thumbnail } from '../../components/documents/Thumbnail';
 import { formatBytes, formatCount, joinDetails } from '../../lib/format';
 import { formatLevel } from '../../lib/materials';
 import { Column, layoutStyles, radii, Row, Skeleton, SkeletonBlock, Text } from '../../ui';

@@ -6,32 +6,35 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 
-import { DecisionSheet } from '../../components/DecisionSheet';
+import { DecisionSheet } from '../../components/community/DecisionSheet';
 import { TAKEDOWN_PROMPTS } from '../../lib/decisionPrompts';
 import { getErrorText } from '../../lib/errorText';
-import { getReviewHref } from '../../lib/moderation';
-import { buildHref } from '../../lib/routes';
+import { buildHref, getReviewHref } from '../../lib/routes';
 import { useDecision } from '../../queries/decisions';
 import { IconTile, InlineMessage, ListRow, RowCard, useSuccessMessage } from '../../ui';
 
 function listActions({ id, type, status, answerKey }, openTakedownSheet) {
   if (status !== 'approved') {
     const title = status === 'pending' ? 'Review this upload' : 'See who decided';
-    return [{ title, icon: ShieldCheck, onPress: () => router.push(getReviewHref(id)) }];
+    return [{ title, icon: ShieldCheck, onPress: () => router.navigate(getReviewHref(id)) }];
   }
   return [
-    { title: 'Edit details', icon: Pencil, onPress: () => router.push(`/moderation/${id}/edit`) },
+    {
+      title: 'Edit details',
+      icon: Pencil,
+      onPress: () => router.navigate(`/moderation/${id}/edit`),
+    },
     type === 'past_question' && {
       title: answerKey ? 'Replace the answer key' : 'Attach an answer key',
       icon: KeyRound,
       tone: 'officialKey',
-      onPress: () => router.push(buildHref('/answer-keys/new', { materialId: id })),
+      onPress: () => router.navigate(buildHref('/answer-keys/new', { materialId: id })),
     },
     answerKey && {
       title: "Edit the key's price",
       icon: Tag,
       tone: 'officialKey',
-      onPress: () => router.push(`/moderation/${answerKey.id}/edit`),
+      onPress: () => router.navigate(`/moderation/${answerKey.id}/edit`),
     },
     answerKey && {
       title: 'Take down the key',

@@ -1,6 +1,6 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
-import { SolutionRow } from '../../components/SolutionRow';
+import { SolutionRow } from '../../components/documents/SolutionRow';
 import { IconTile, LinkButton, ListRow, RowCard } from '../../ui';
 
 const TYPES_WITH_QUESTIONS = ['past_question', 'test', 'assignment'];

@@ -3,9 +3,10 @@ import { useController, useForm } from 'react-hook-form';
 import { DecisionFooter } from './DecisionFooter';
 import { ReviewBody } from './ReviewBody';
 import { TitleField } from './TitleField';
-import { addEmptyOption, useCatalogueOptions } from '../../components/catalogueOptions';
-import { FormSelect, FormTextField } from '../../components/FormFields';
-import { RetryBanner } from '../../components/PagedList';
+import { addEmptyOption, useCatalogueOptions } from '../../components/forms/catalogueOptions';
+import { CourseCodeField } from '../../components/forms/CourseCodeField';
+import { FormSelect } from '../../components/forms/FormFields';
+import { RetryBanner } from '../../components/QueryStates';
 import { isAwaitingDecision } from '../../lib/moderation';
 import { ListRow, RowCard, Text, Toggle } from '../../ui';
 
@@ -23,14 +24,7 @@ function CourseFields({ control }) {
         A student couldn't find this course. Check that it exists, and isn't listed under another
         code.
       </Text>
-      <FormTextField
-        control={control}
-        name="code"
-        rules={{ required: 'Enter the course code.' }}
-        label="Course code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <CourseCodeField control={control} name="code" />
       <TitleField control={control} />
       <FormSelect
         control={control}

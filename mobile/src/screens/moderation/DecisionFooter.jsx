@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../context';
 import { getErrorText } from '../../lib/errorText';
-import { findNextItem, getReviewHref, isAwaitingDecision } from '../../lib/moderation';
+import { findNextItem, isAwaitingDecision } from '../../lib/moderation';
+import { getReviewHref } from '../../lib/routes';
 import { useModerationQueue } from '../../queries/moderation';
 import { Button, goBack, InlineMessage, Row, ScreenFooter } from '../../ui';
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { StyleSheet, View } from 'react-native';
 
-import { MaterialRow } from '../../components/MaterialRow';
-import { Thumbnail } from '../../components/Thumbnail';
+import { MaterialRow } from '../../components/documents/MaterialRow';
+import { Thumbnail } from '../../components/documents/Thumbnail';
 import { describeDocument } from '../../lib/documents';
 import { formatBytes, formatCount, formatNaira, joinDetails } from '../../lib/format';
 import { getEditableValues, getItemDocument } from '../../lib/moderation';
@@ -55,7 +55,7 @@ function ComparisonCard({ title, document, materials }) {
               label="Compare"
               aria-label={`Compare with ${material.title}`}
               onPress={() =>
-                router.push(getSplitReaderHref({ kind: 'material', id: material.id }, document))
+                router.navigate(getSplitReaderHref({ kind: 'material', id: material.id }, document))
               }
             />
           }
@@ -91,14 +91,14 @@ export function DocumentCards({ item }) {
             label="Read"
             icon={BookOpen}
             variant="tinted"
-            onPress={() => router.push(getReaderHref(document))}
+            onPress={() => router.navigate(getReaderHref(document))}
             style={styles.button}
           />
           {getEditableValues(document) && (
             <Button
               label={document.kind === 'key' ? 'Edit price' : 'Edit details'}
               variant="outlined"
-              onPress={() => router.push(`/moderation/${document.id}/edit`)}
+              onPress={() => router.navigate(`/moderation/${document.id}/edit`)}
               style={styles.button}
             />
           )}

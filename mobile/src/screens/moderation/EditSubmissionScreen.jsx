@@ -3,13 +3,14 @@ import { useForm } from 'react-hook-form';
 
 import { ModerationScreen } from './ModerationScreen';
 import { TitleField } from './TitleField';
-import { CourseSelect, SessionSelect, TypeSelect } from '../../components/MaterialSelects';
-import { PriceField } from '../../components/PriceField';
+import { CourseSelect, SessionSelect, TypeSelect } from '../../components/forms/MaterialSelects';
+import { PriceField } from '../../components/forms/PriceField';
 import { QueryBoundary } from '../../components/QueryStates';
 import { describeDocument } from '../../lib/documents';
 import { getErrorText } from '../../lib/errorText';
-import { getEditableValues, getItemDocument, getReviewHref } from '../../lib/moderation';
+import { getEditableValues, getItemDocument } from '../../lib/moderation';
 import { parsePriceNaira } from '../../lib/prices';
+import { getReviewHref } from '../../lib/routes';
 import { useUpdateSubmission } from '../../queries/decisions';
 import { useModerationItem } from '../../queries/moderation';
 import { Button, goBack, InlineMessage, ScreenFooter, ScrollArea, TopBar } from '../../ui';

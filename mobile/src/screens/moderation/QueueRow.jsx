@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 
-import { Thumbnail } from '../../components/Thumbnail';
+import { Thumbnail } from '../../components/documents/Thumbnail';
 import { formatAge } from '../../lib/dates';
-import { describeItem, formatItemKind, getItemDocument, getReviewHref } from '../../lib/moderation';
+import { describeItem, formatItemKind, getItemDocument } from '../../lib/moderation';
+import { getReviewHref } from '../../lib/routes';
 import { Badge, IconTile, ListRow, Row, Text } from '../../ui';
 
 const TONES_BY_KIND = { report: 'error', answer_key: 'officialKey' };
@@ -22,7 +23,7 @@ export function QueueRow({ item, queueKind }) {
           <IconTile icon={item.report ? Flag : GraduationCap} tone={tone} size={44} />
         )
       }
-      onPress={() => router.push(getReviewHref(item.id, queueKind))}
+      onPress={() => router.navigate(getReviewHref(item.id, queueKind))}
     >
       <Row gap="sm" isWrapping>
         <Badge label={formatItemKind(item)} tone={tone} />

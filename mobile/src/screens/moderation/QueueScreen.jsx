@@ -71,7 +71,7 @@ function Queue() {
           <IconButton
             icon={UserRoundX}
             label="Suspended students"
-            onPress={() => router.push('/moderation/suspensions')}
+            onPress={() => router.navigate('/moderation/suspensions')}
           />
         }
       >

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { DecisionFooter } from './DecisionFooter';
 import { DocumentCards } from './DocumentCards';
 import { ReviewBody } from './ReviewBody';
-import { DecisionSheet } from '../../components/DecisionSheet';
+import { DecisionSheet } from '../../components/community/DecisionSheet';
+import { PostHeader } from '../../components/community/PostHeader';
 import { formatAge } from '../../lib/dates';
 import { TAKEDOWN_PROMPTS } from '../../lib/decisionPrompts';
 import { describeItem } from '../../lib/moderation';
@@ -21,7 +22,6 @@ import {
   spacing,
   Text,
 } from '../../ui';
-import { PostHeader } from '../community/PostHeader';
 
 function ReportCard({ report: { reason, reporterName } }) {
   return (

@@ -36,7 +36,7 @@ export function ReviewBody({ query, children }) {
           <ListRow
             leading={<IconTile icon={MessagesSquare} />}
             title={report ? 'See the whole thread' : 'See the request it answers'}
-            onPress={() => router.push(`/requests/${requestId}`)}
+            onPress={() => router.navigate(`/requests/${requestId}`)}
           />
         </RowCard>
       )}

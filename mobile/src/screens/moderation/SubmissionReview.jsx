@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { DecisionFooter } from './DecisionFooter';
 import { DocumentCards } from './DocumentCards';
 import { ReviewBody } from './ReviewBody';
-import { DecisionSheet } from '../../components/DecisionSheet';
+import { DecisionSheet } from '../../components/community/DecisionSheet';
 import { REJECTION_PROMPTS } from '../../lib/decisionPrompts';
 import { getItemDocument } from '../../lib/moderation';
 import { Banner } from '../../ui';

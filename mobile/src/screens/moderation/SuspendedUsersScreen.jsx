@@ -1,8 +1,8 @@
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 
 import { ModerationScreen } from './ModerationScreen';
+import { RestrictedUserList } from '../../components/community/RestrictedUserList';
 import { OnlineGate } from '../../components/Gates';
-import { RestrictedUserList } from '../../components/RestrictedUserList';
 import { formatDate } from '../../lib/dates';
 import { useReinstateUser } from '../../queries/decisions';
 import { useSuspendedUsers } from '../../queries/moderation';

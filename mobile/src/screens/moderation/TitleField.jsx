@@ -1,5 +1,5 @@
-import { FormTextField } from '../../components/FormFields';
-import { MAX_TITLE_LENGTH } from '../../lib/uploads';
+import { FormTextField } from '../../components/forms/FormFields';
+import { MAX_TITLE_LENGTH } from '../../lib/formLimits';
 
 /** Edits the required form field `title` of a material or a course. */
 export function TitleField({ control }) {

@@ -1,6 +1,6 @@
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { LinkBadge } from '../../components/LinkBadge';
+import { LinkBadge } from '../../components/library/LinkBadge';
 import { useAppStore, useDependencies } from '../../context';
 import { describeDocument } from '../../lib/documents';
 import { joinDetails } from '../../lib/format';

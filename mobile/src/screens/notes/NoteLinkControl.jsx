@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { NoteLink, useLinkedDocument } from './NoteLink';
-import { DocumentPickerSheet } from '../../components/DocumentPickerSheet';
-import { DocumentRow } from '../../components/DocumentRow';
-import { FormTextField } from '../../components/FormFields';
+import { DocumentPickerSheet } from '../../components/documents/DocumentPickerSheet';
+import { DocumentRow } from '../../components/documents/DocumentRow';
+import { FormTextField } from '../../components/forms/FormFields';
 import { useDependencies } from '../../context';
 import { DOCUMENT_KINDS, getDocumentKey, parsePageNumber } from '../../lib/documents';
 import { saveDocument } from '../../operations/savedDocuments';

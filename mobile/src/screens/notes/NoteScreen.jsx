@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { NoteLinkControl } from './NoteLinkControl';
-import { NoteEditor } from '../../components/NoteEditor';
-import { useNoteDraft } from '../../components/useNoteDraft';
+import { NoteEditor } from '../../components/library/NoteEditor';
+import { useNoteDraft } from '../../components/library/useNoteDraft';
 import { useAppStore, useDependencies } from '../../context';
 import { parseDocumentKey, parsePageNumber } from '../../lib/documents';
 import { createEmptyNote } from '../../lib/notes';

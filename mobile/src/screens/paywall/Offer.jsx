@@ -4,7 +4,7 @@ import { OfferTerms, PurchaseButton } from './OfferFooter';
 import { PaywallHeader } from './PaywallHeader';
 import { PlusBenefits } from './PlusBenefits';
 import { ProductOption } from './ProductOption';
-import { RejectedPurchaseBanner } from '../../components/RejectedPurchaseBanner';
+import { RejectedPurchaseBanner } from '../../components/billing/RejectedPurchaseBanner';
 import { ScreenFooter, ScrollArea, Text } from '../../ui';
 
 // Above this scale, fixed terms would leave no room for the options.

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 
 import { PlusBenefits } from './PlusBenefits';
-import { useSubscriptionCheck } from '../../components/useSubscriptionCheck';
+import { useSubscriptionCheck } from '../../components/billing/useSubscriptionCheck';
 import { getErrorText } from '../../lib/errorText';
 import { syncEntitlements } from '../../operations/entitlements';
 import { useIsSubscriber } from '../../queries/entitlements';

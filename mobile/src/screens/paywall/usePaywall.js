@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { useRestorePurchases } from '../../components/billing/useRestorePurchases';
 import { useRequireAccount } from '../../components/useRequireAccount';
-import { useRestorePurchases } from '../../components/useRestorePurchases';
 import { useDependencies } from '../../context';
 import { SUBSCRIPTION_PRODUCT_ID } from '../../lib/billing';
 import { purchaseProduct } from '../../operations/purchases';

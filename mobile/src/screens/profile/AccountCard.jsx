@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { useAppStore } from '../../context';
-import { selectHasCompleteAccount } from '../../stores/session';
+import { useHasCompleteAccount } from '../../context';
 import { Avatar, Banner, Button, Card, layoutStyles, LinkButton, Row, Text } from '../../ui';
 
 /** `user` is null for a guest. */
 export function AccountCard({ user }) {
-  const hasCompleteAccount = useAppStore('session', selectHasCompleteAccount);
+  const hasCompleteAccount = useHasCompleteAccount();
   return (
     <Card>
       <Row gap="md">
@@ -16,7 +15,7 @@ export function AccountCard({ user }) {
           <Text variant="heading">
             {user ? (user.displayName ?? 'Almost there') : "You're a guest"}
           </Text>
-          <Text variant="small">
+          <Text variant="small" numberOfLines={user ? 1 : undefined} ellipsizeMode="middle">
             {user?.email ?? 'Sign in to upload, ask for materials and unlock answer keys.'}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import { useController, useForm } from 'react-hook-form';
 
-import { DisplayNameField } from '../../components/DisplayNameField';
-import { StudyFields } from '../../components/StudyFields';
+import { DisplayNameField } from '../../components/forms/DisplayNameField';
+import { StudyFields } from '../../components/forms/StudyFields';
 import { useCurrentUser, useStudies } from '../../context';
 import { getErrorText } from '../../lib/errorText';
 import { updateProfile } from '../../operations/session';

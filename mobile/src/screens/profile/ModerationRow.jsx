@@ -13,7 +13,7 @@ export function ModerationRow() {
       title="Moderation queue"
       subtitle={itemCount > 0 ? `${itemCount} waiting for a decision` : 'Uploads, keys and reports'}
       trailing={itemCount > 0 ? <CountBadge count={itemCount} /> : undefined}
-      onPress={() => router.push('/moderation')}
+      onPress={() => router.navigate('/moderation')}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { DocumentRow } from '../../components/DocumentRow';
+import { DocumentRow } from '../../components/documents/DocumentRow';
 
 export function OwnedKeyRow({ entitlement: { answerKey, material } }) {
   return <DocumentRow document={{ ...answerKey, kind: 'key', material }} />;

@@ -8,7 +8,7 @@ import { AccountCard } from './AccountCard';
 import { AccountDataSection, GuestDataSection } from './DataSection';
 import { ModerationRow } from './ModerationRow';
 import { PurchasesSection } from './PurchasesSection';
-import { useCurrentUser } from '../../context';
+import { useCurrentUser, useIsModerator } from '../../context';
 import { formatCount } from '../../lib/format';
 import { useProfileRefresh } from '../../queries/account';
 import { useStudiesLabel } from '../../queries/university';
@@ -34,6 +34,7 @@ function UploadsRow() {
 
 export function ProfileScreen() {
   const user = useCurrentUser();
+  const isModerator = useIsModerator();
   const studiesLabel = useStudiesLabel();
   useProfileRefresh({ refetchOnMount: 'always' });
   return (
@@ -49,7 +50,7 @@ export function ProfileScreen() {
             onPress={() => router.navigate('/profile/edit')}
           />
           {user && <UploadsRow />}
-          {user?.role === 'moderator' && <ModerationRow />}
+          {isModerator && <ModerationRow />}
           {user && (
             <ListRow
               leading={<IconTile icon={UserRoundX} />}

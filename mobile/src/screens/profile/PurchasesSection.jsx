@@ -6,12 +6,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { openSubscriptionSettings } from './openSubscriptionSettings';
 import { OwnedKeyRow } from './OwnedKeyRow';
-import { RejectedPurchaseBanner } from '../../components/RejectedPurchaseBanner';
-import { useRestorePurchases } from '../../components/useRestorePurchases';
+import { RejectedPurchaseBanner } from '../../components/billing/RejectedPurchaseBanner';
+import { useRestorePurchases } from '../../components/billing/useRestorePurchases';
 import { useAppStore, useIsOnline } from '../../context';
-import { getPaywallHref, isBillingUnavailable, STORE_NAMES } from '../../lib/billing';
+import { isBillingUnavailable, STORE_NAMES } from '../../lib/billing';
 import { formatSubscriptionSummary } from '../../lib/entitlements';
 import { formatCount } from '../../lib/format';
+import { getPaywallHref } from '../../lib/routes';
 import {
   useKeyEntitlements,
   useProcessingProductIds,

@@ -5,7 +5,7 @@ import { KeyUpdateBanner } from './KeyUpdateBanner';
 import { PageTint } from './PageTint';
 import { PaneError } from './PaneError';
 import { PaneLoading } from './PaneLoading';
-import { UnlockPrompt } from '../../components/UnlockPrompt';
+import { UnlockPrompt } from '../../components/billing/UnlockPrompt';
 import { useDependencies } from '../../context';
 import { getDocumentKey } from '../../lib/documents';
 import { useDocument } from '../../queries/documents';

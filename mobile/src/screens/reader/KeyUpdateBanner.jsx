@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { TransferProgress } from '../../components/TransferProgress';
-import { useDownloadControl } from '../../components/useDownloadControl';
+import { TransferProgress } from '../../components/downloads/TransferProgress';
+import { useDownloadControl } from '../../components/downloads/useDownloadControl';
 import { Banner, LinkButton, spacing } from '../../ui';
 
 /** Offers the current file of a key that was replaced after it was downloaded. */

@@ -1,11 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { OpenLimitPrompt } from '../../components/LimitPrompt';
+import { OpenLimitPrompt } from '../../components/billing/LimitPrompt';
+import { UnlockPrompt } from '../../components/billing/UnlockPrompt';
 import { ErrorState } from '../../components/QueryStates';
-import { UnlockPrompt } from '../../components/UnlockPrompt';
-import { isConnectionError } from '../../lib/errors';
-import { isLimitError } from '../../operations/quota';
+import { isConnectionError, isLimitError } from '../../lib/errors';
 import { Button, EmptyState, spacing } from '../../ui';
 
 /** Scrolls a message that is taller than its pane. */

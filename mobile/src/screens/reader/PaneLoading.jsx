@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PageTint } from './PageTint';
-import { TransferProgress } from '../../components/TransferProgress';
+import { TransferProgress } from '../../components/downloads/TransferProgress';
 import { useAppStore } from '../../context';
 import {
   Card,

@@ -8,7 +8,7 @@ import { ReaderControls } from './ReaderControls';
 import { ReaderFrame } from './ReaderFrame';
 import { ReaderMenu } from './ReaderMenu';
 import { usePane } from './usePane';
-import { DownloadButton } from '../../components/DownloadButton';
+import { DownloadButton } from '../../components/downloads/DownloadButton';
 import {
   describeDocument,
   formatCourseSession,

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { DocumentPane } from './DocumentPane';
 import { PaneMessage } from './PaneError';
-import { OfficialKeyBadge } from '../../components/DocumentBadges';
-import { DownloadButton } from '../../components/DownloadButton';
+import { OfficialKeyBadge } from '../../components/documents/DocumentBadges';
+import { DownloadButton } from '../../components/downloads/DownloadButton';
 import { describeDocument, formatCourseSession } from '../../lib/documents';
 import {
   Badge,

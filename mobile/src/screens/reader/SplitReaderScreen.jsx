@@ -9,9 +9,9 @@ import { ReaderFrame } from './ReaderFrame';
 import { SplitLayout } from './SplitLayout';
 import { SplitPane } from './SplitPane';
 import { usePane } from './usePane';
-import { DocumentPickerSheet } from '../../components/DocumentPickerSheet';
-import { NotesDrawer } from '../../components/NotesDrawer';
-import { ReadingThemeSheet } from '../../components/ReadingThemeSheet';
+import { ReadingThemeSheet } from '../../components/billing/ReadingThemeSheet';
+import { DocumentPickerSheet } from '../../components/documents/DocumentPickerSheet';
+import { NotesDrawer } from '../../components/library/NotesDrawer';
 import {
   describeDocument,
   DOCUMENT_KINDS,

@@ -1,6 +1,6 @@
-import { addEmptyOption, useCatalogueOptions } from '../../components/catalogueOptions';
-import { RetryBanner } from '../../components/PagedList';
-import { useCourseDropdown } from '../../components/useCourseDropdown';
+import { addEmptyOption, useCatalogueOptions } from '../../components/forms/catalogueOptions';
+import { useCourseDropdown } from '../../components/forms/useCourseDropdown';
+import { RetryBanner } from '../../components/QueryStates';
 import { MATERIAL_TYPES } from '../../lib/materials';
 import { ChipRow, SelectChip } from '../../ui';
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { MaterialRow } from '../../components/MaterialRow';
+import { MaterialRow } from '../../components/documents/MaterialRow';
 import { splitSnippet } from '../../lib/highlights';
 import { getReaderHref } from '../../lib/routes';
 import { createStylesHook, Text } from '../../ui';

@@ -6,7 +6,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SearchResultRow } from './SearchResultRow';
-import { SearchResultList } from '../../components/SearchResultList';
+import { SearchResultList } from '../../components/documents/SearchResultList';
 import { usePushWithAccount } from '../../components/useRequireAccount';
 import { formatCount, joinDetails } from '../../lib/format';
 import { buildHref } from '../../lib/routes';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 
 import { StepLayout } from './StepLayout';
-import { DisplayNameField } from '../../components/DisplayNameField';
+import { DisplayNameField } from '../../components/forms/DisplayNameField';
 import { useStudies } from '../../context';
 import { getErrorText } from '../../lib/errorText';
 import { updateProfile } from '../../operations/session';

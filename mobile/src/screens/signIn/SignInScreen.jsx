@@ -4,8 +4,7 @@ import { useEffect, useState } from 'react';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { NameStep } from './NameStep';
-import { useAppStore, useCurrentUser } from '../../context';
-import { selectHasCompleteAccount } from '../../stores/session';
+import { useCurrentUser, useHasCompleteAccount } from '../../context';
 import { goBack, goHome, Screen, StatusBarBackground } from '../../ui';
 
 function SignInSteps({ hasExpired }) {
@@ -13,7 +12,7 @@ function SignInSteps({ hasExpired }) {
   const [email, setEmail] = useState('');
   const [resendTime, setResendTime] = useState(null);
   if (user) {
-    return !user.hasAcceptedTerms || !user.displayName ? <NameStep /> : null;
+    return <NameStep />;
   }
   if (resendTime === null) {
     return (
@@ -38,7 +37,7 @@ function SignInSteps({ hasExpired }) {
 /** The `reason` parameter is `welcome` (continue to Home), `expired` (a 401) or absent. */
 export function SignInScreen() {
   const { reason } = useLocalSearchParams();
-  const hasCompleteAccount = useAppStore('session', selectHasCompleteAccount);
+  const hasCompleteAccount = useHasCompleteAccount();
 
   useEffect(() => {
     if (!hasCompleteAccount) {
@@ -54,7 +53,7 @@ export function SignInScreen() {
   return (
     <Screen statusBarStyle="light">
       <StatusBarBackground />
-      <SignInSteps hasExpired={reason === 'expired'} />
+      {!hasCompleteAccount && <SignInSteps hasExpired={reason === 'expired'} />}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { MaterialTargetCard } from './TargetCards';
 import { UploadFlow } from './UploadFlow';
 import { useUploadTarget } from './useUploadTarget';
-import { ModeratorGate } from '../../components/ModeratorGate';
-import { PriceField } from '../../components/PriceField';
-import { useDraftForm } from '../../components/useDraftForm';
+import { PriceField } from '../../components/forms/PriceField';
+import { useDraftForm } from '../../components/forms/useDraftForm';
+import { ModeratorGate } from '../../components/Gates';
 import { formatNaira } from '../../lib/format';
 import { parsePriceNaira } from '../../lib/prices';
 import { useDocument } from '../../queries/documents';

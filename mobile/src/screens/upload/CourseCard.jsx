@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { CourseSuggestionSheet } from './CourseSuggestionSheet';
-import { FieldPair } from './FieldPair';
-import { addEmptyOption, useCatalogueOptions } from '../../components/catalogueOptions';
-import { FormSelect } from '../../components/FormFields';
-import { RetryBanner } from '../../components/PagedList';
-import { useCourseDropdown } from '../../components/useCourseDropdown';
+import { addEmptyOption, useCatalogueOptions } from '../../components/forms/catalogueOptions';
+import { FieldPair } from '../../components/forms/FieldPair';
+import { FormSelect } from '../../components/forms/FormFields';
+import { useCourseDropdown } from '../../components/forms/useCourseDropdown';
+import { RetryBanner } from '../../components/QueryStates';
 import { joinDetails } from '../../lib/format';
 import { useCourseList } from '../../queries/courses';
 import { Button, Card, SectionHeader, Select, spacing } from '../../ui';

@@ -1,12 +1,11 @@
 import { useForm } from 'react-hook-form';
 
-import { FormTextField } from '../../components/FormFields';
+import { CourseCodeField } from '../../components/forms/CourseCodeField';
+import { FormTextField } from '../../components/forms/FormFields';
 import { getErrorText } from '../../lib/errorText';
-import { MAX_TITLE_LENGTH } from '../../lib/uploads';
+import { MAX_TITLE_LENGTH } from '../../lib/formLimits';
 import { useCourseSuggestion } from '../../queries/uploads';
 import { Button, InlineMessage, Sheet, Text } from '../../ui';
-
-const MAX_COURSE_CODE_LENGTH = 40;
 
 export function CourseSuggestionSheet({ onClose }) {
   const suggestion = useCourseSuggestion();
@@ -41,15 +40,10 @@ export function CourseSuggestionSheet({ onClose }) {
       }
     >
       <Text color="muted">Moderators check the code and add the course to the list.</Text>
-      <FormTextField
+      <CourseCodeField
         control={control}
         name="courseCode"
-        rules={{ validate: (code) => code.trim() !== '' || 'Enter the course code.' }}
-        label="Course code"
         hint="As it is printed on the paper, such as CSC 201."
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={MAX_COURSE_CODE_LENGTH}
       />
       <FormTextField
         control={control}

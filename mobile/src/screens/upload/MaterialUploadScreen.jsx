@@ -1,14 +1,14 @@
 import { CourseCard } from './CourseCard';
-import { FieldPair } from './FieldPair';
 import { UploadFlow } from './UploadFlow';
 import { useUploadTarget } from './useUploadTarget';
-import { listSessionOptions } from '../../components/catalogueOptions';
-import { FormTextField } from '../../components/FormFields';
+import { listSessionOptions } from '../../components/forms/catalogueOptions';
+import { FieldPair } from '../../components/forms/FieldPair';
+import { FormTextField } from '../../components/forms/FormFields';
+import { SessionSelect, TypeSelect } from '../../components/forms/MaterialSelects';
+import { useDraftForm } from '../../components/forms/useDraftForm';
 import { AccountGate } from '../../components/Gates';
-import { SessionSelect, TypeSelect } from '../../components/MaterialSelects';
-import { useDraftForm } from '../../components/useDraftForm';
+import { MAX_TITLE_LENGTH } from '../../lib/formLimits';
 import { MATERIAL_TYPES } from '../../lib/materials';
-import { MAX_TITLE_LENGTH } from '../../lib/uploads';
 import { Banner, Card, Screen, SectionHeader, TopBar } from '../../ui';
 
 function findOptionValue(options, value) {

@@ -18,8 +18,8 @@ function openUploadForm() {
   router.navigate('/uploads/new');
 }
 
-/** Clears the unread badge once the student has a current list in front of them. */
-function useSeenReceipt(query) {
+/** Clears the unread badge once the focused screen displays a current list. */
+function useMarkDecisionsSeen(query) {
   const isFocused = useIsFocused();
   const { uploadCount } = useUnreadCounts();
   const { mutate: markUploadsSeen } = useMarkUploadsSeen();
@@ -35,7 +35,7 @@ function useSeenReceipt(query) {
 function UploadList() {
   const query = useMyUploads();
   const drafts = useAppStore('drafts', useShallow(selectUnsentDrafts));
-  useSeenReceipt(query);
+  useMarkDecisionsSeen(query);
 
   return (
     <PagedList

@@ -1,8 +1,8 @@
 import { MaterialTargetCard, RequestTargetCard } from './TargetCards';
 import { UploadFlow } from './UploadFlow';
 import { useUploadTarget } from './useUploadTarget';
+import { useDraftForm } from '../../components/forms/useDraftForm';
 import { AccountGate } from '../../components/Gates';
-import { useDraftForm } from '../../components/useDraftForm';
 import { Screen, TopBar } from '../../ui';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 

@@ -1,7 +1,7 @@
 import Hand from 'lucide-react-native/icons/hand';
 
-import { MaterialRow } from '../../components/MaterialRow';
-import { RetryBanner } from '../../components/PagedList';
+import { MaterialRow } from '../../components/documents/MaterialRow';
+import { RetryBanner } from '../../components/QueryStates';
 import { formatRequestTitle } from '../../lib/requests';
 import { useDocument } from '../../queries/documents';
 import { useRequest } from '../../queries/requests';

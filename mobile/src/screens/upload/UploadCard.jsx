@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import { StyleSheet } from 'react-native';
 
-import { StatusBadge } from '../../components/DocumentBadges';
-import { DocumentRow } from '../../components/DocumentRow';
+import { StatusBadge } from '../../components/documents/DocumentBadges';
+import { DocumentRow } from '../../components/documents/DocumentRow';
 import { formatAge } from '../../lib/dates';
 import { getReaderHref } from '../../lib/routes';
 import { getResendHref, getUploadKind } from '../../lib/uploads';

@@ -1,7 +1,7 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useState } from 'react';
 
-import { StudyFields } from '../../components/StudyFields';
+import { StudyFields } from '../../components/forms/StudyFields';
 import { useDependencies } from '../../context';
 import {
   Button,
