@@ -14,6 +14,7 @@ from pastwise.billing.verifier import StoreVerifiers
 from pastwise.catalogue.router import router as catalogue_router
 from pastwise.community.router import router as community_router
 from pastwise.core.body_limits import BodyLimitMiddleware
+from pastwise.core.caching import DefaultCachingMiddleware
 from pastwise.core.database import open_database
 from pastwise.core.error_handlers import register_error_handlers
 from pastwise.core.logging import RequestLogMiddleware
@@ -67,6 +68,7 @@ def create_app(settings: Settings, mailer: Mailer, store_verifiers: StoreVerifie
     app.add_middleware(
         GZipMiddleware, exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf")
     )
+    app.add_middleware(DefaultCachingMiddleware)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

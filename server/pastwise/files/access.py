@@ -10,12 +10,12 @@ from pastwise.accounts.models import User
 from pastwise.billing.access import has_answer_key_access
 from pastwise.catalogue.models import AnswerKey, Material, ModerationStatus, Solution, Submission
 from pastwise.catalogue.visibility import is_visible_to
+from pastwise.core.caching import NO_CACHING
 from pastwise.core.errors import ForbiddenError, NotFoundError
 from pastwise.storage.file_storage import is_file_key
 from pastwise.storage.models import Document, has_file_key
 from pastwise.usage.service import has_file_grant
 
-NO_CACHING = "no-store"
 # The client revalidates, which repeats the access check.
 REVALIDATED_CACHING = "private, no-cache"
 PUBLIC_CACHING = "public, max-age=604800, immutable"

@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from typing import Any
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
 from pastwise.accounts.dependencies import CurrentUser
 from pastwise.core.database import DbSession
@@ -23,11 +23,8 @@ async def get_legal_document(slug: LegalSlug, settings: AppSettings) -> LegalDoc
 
 
 @router.get("/me/export")
-async def export_own_data(
-    db_session: DbSession, user: CurrentUser, response: Response
-) -> dict[str, Any]:
+async def export_own_data(db_session: DbSession, user: CurrentUser) -> dict[str, Any]:
     """Return `exportedAt`, `user`, and one list per kind of row that belongs to the user."""
-    response.headers["Cache-Control"] = "no-store"
     return await export_user_data(db_session, user)
 
 

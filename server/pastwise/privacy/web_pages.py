@@ -21,7 +21,6 @@ from pastwise.privacy.legal import LegalSlug, build_legal_document
 from pastwise.storage.file_storage import AppFileStorage
 
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
     ),
