@@ -107,10 +107,10 @@ describe.each([
     await renderApp(href, { dependencies: await launchWithLibrary(user) });
     await advanceTime(1000);
 
+    expect(logError).not.toHaveBeenCalled();
     expect(screen).toHaveSegments(route.split('/'));
     expect(screen.queryByText(CRASH_TITLE)).toBeNull();
     expect(screen.queryByText(NOT_FOUND_TITLE)).toBeNull();
-    expect(logError).not.toHaveBeenCalled();
     expect(listStrings(screen.UNSAFE_root, isTextElement)).toEqual([]);
     expect(listControls()).not.toEqual([]);
     expect(listControls().filter(({ role, name }) => !role || !name)).toEqual([]);

@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { useMovement } from './motion';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
-import { radii, shadows } from './tokens';
+import { radii, shadows, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 const BAR_HEIGHT = 68;
@@ -62,8 +62,8 @@ export function BottomBar({ tabs, activeName, onSelect, actionLabel, onAction })
         {
           height: BAR_HEIGHT + insets.bottom,
           paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
+          paddingLeft: spacing.sm + insets.left,
+          paddingRight: spacing.sm + insets.right,
         },
       ]}
     >
@@ -85,7 +85,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: PILL_TOP },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: PILL_TOP },
   tabIcon: { ...PILL, alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', top: -2, left: 32 },
   pill: {

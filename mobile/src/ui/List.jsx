@@ -22,7 +22,7 @@ export function List({
   onRefresh,
   ...listProps
 }) {
-  const scrollProps = useScrollProps(onRefresh);
+  const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
 
   function renderListItem({ item, index }) {
     const isFirst = index === 0;
@@ -43,6 +43,8 @@ export function List({
   return (
     <FlashList
       {...scrollProps}
+      // An `EmptyState` centres itself in the spare height.
+      contentContainerStyle={{ ...contentContainerStyle, flexGrow: 1 }}
       data={items}
       keyExtractor={getKey}
       renderItem={renderListItem}

@@ -25,9 +25,9 @@ const RING_GEOMETRY = {
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-export function Spinner({ label = 'Loading', size }) {
+export function Spinner({ label = 'Loading' }) {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label} size={size} color={colors.primary} />;
+  return <ActivityIndicator aria-label={label} color={colors.primary} />;
 }
 
 /** `fraction` runs from 0 to 1. */

@@ -42,23 +42,15 @@ function Dropdown({ renderControl, valueLabel, onOpenChange, ...panelProps }) {
 }
 
 /** A form field. An option whose value is null clears it. See `OptionsPanel` for other props. */
-export function Select({
-  placeholder = 'Choose',
-  hint,
-  error,
-  isDisabled,
-  style,
-  ...dropdownProps
-}) {
+export function Select({ placeholder = 'Choose', hint, error, ...dropdownProps }) {
   const styles = useFieldStyles();
   return (
-    <Field label={dropdownProps.label} hint={hint} error={error} style={style}>
+    <Field label={dropdownProps.label} hint={hint} error={error}>
       <Dropdown
         {...dropdownProps}
         renderControl={(controlProps, selectedLabel) => (
           <Touchable
             {...controlProps}
-            isDisabled={isDisabled}
             style={[
               styles.box,
               controlProps['aria-expanded'] && styles.focusedBox,

@@ -78,7 +78,6 @@ export function ConfirmSheet({
   errorText,
   onConfirm,
   onClose,
-  children,
 }) {
   return (
     <Sheet
@@ -98,7 +97,6 @@ export function ConfirmSheet({
       }
     >
       <Text>{message}</Text>
-      {children}
     </Sheet>
   );
 }

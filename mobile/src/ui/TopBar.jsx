@@ -17,12 +17,12 @@ export function TopBarSurface({ children }) {
 }
 
 /** The bar of a pushed screen. `actions` are icon buttons, and `children` go below the title. */
-export function TopBar({ title, subtitle, actions, onBack = goBack, children }) {
+export function TopBar({ title, subtitle, actions, children }) {
   const styles = useStyles();
   return (
     <TopBarSurface>
       <Row style={styles.titleRow}>
-        <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
+        <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
         <View style={[layoutStyles.fill, styles.titles]}>
           <Text variant="heading" role="heading" numberOfLines={1}>
             {title}

@@ -26,7 +26,7 @@ function CollectionRow({ collection, ...rowProps }) {
       leading={<IconTile icon={Folder} />}
       title={collection.name}
       subtitle={useCollectionSummary(collection)}
-      onPress={() => router.push(`/collections/${collection.id}`)}
+      onPress={() => router.navigate(`/collections/${collection.id}`)}
     />
   );
 }

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
 
-import { BookmarkRow } from '../../components/BookmarkRow';
-import { BookmarkSheet } from '../../components/BookmarkSheet';
-import { DocumentRow } from '../../components/DocumentRow';
+import { DocumentRow } from '../../components/documents/DocumentRow';
+import { BookmarkRow } from '../../components/library/BookmarkRow';
+import { BookmarkSheet } from '../../components/library/BookmarkSheet';
 import { getDocumentKey } from '../../lib/documents';
 import { getReaderHref } from '../../lib/routes';
 import { useBookmarkGroups } from '../../queries/bookmarks';
@@ -21,7 +21,7 @@ export function BookmarksTab() {
           <BookmarkRow
             key={bookmark.page}
             bookmark={bookmark}
-            onPress={() => router.push(getReaderHref(document, bookmark.page))}
+            onPress={() => router.navigate(getReaderHref(document, bookmark.page))}
             onEdit={() => setEditedBookmark({ document, page: bookmark.page })}
           />
         ))}

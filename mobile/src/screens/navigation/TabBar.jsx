@@ -39,13 +39,13 @@ function useCreateActions() {
       label: 'New note',
       description: 'Private, and saved on this phone',
       icon: NotebookPen,
-      onPress: () => router.push('/notes/new'),
+      onPress: () => router.navigate('/notes/new'),
     },
     {
       label: 'Quick sticky',
       description: 'Jot something down before you forget',
       icon: StickyNote,
-      onPress: () => router.push('/notes/new?isSticky=true'),
+      onPress: () => router.navigate('/notes/new?isSticky=true'),
     },
   ];
 }

@@ -15,7 +15,7 @@ export function useSignInRedirect() {
     }
     updateSession({ isSignInRequired: false });
     if (pathname !== '/sign-in') {
-      router.push('/sign-in?reason=expired');
+      router.navigate('/sign-in?reason=expired');
     }
   }, [isSignInRequired, pathname, updateSession]);
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { NoteLink } from './NoteLink';
-import { RichTextExcerpt } from '../../components/RichText';
+import { RichTextExcerpt } from '../../components/library/RichText';
 import { formatDay } from '../../lib/dates';
 import { summarizeNote } from '../../lib/notes';
 import {
@@ -19,7 +19,7 @@ import {
 const STICKY_LIMITS = { maxLineCount: 4, maxCharacterCount: 100 };
 
 function openNote(note) {
-  router.push(`/notes/${note.id}`);
+  router.navigate(`/notes/${note.id}`);
 }
 
 function StickyCard({ note }) {

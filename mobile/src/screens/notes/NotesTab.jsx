@@ -6,8 +6,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NoteRow, StickyRow } from './NoteItems';
-import { NoteUndoBar } from '../../components/NoteUndoBar';
-import { RichTextProvider } from '../../components/RichText';
+import { NoteUndoBar } from '../../components/library/NoteUndoBar';
+import { RichTextProvider } from '../../components/library/RichText';
 import { useAppStore } from '../../context';
 import { buildNoteListItems } from '../../lib/noteListItems';
 import { listLatestNotes, searchNotes } from '../../lib/notes';
@@ -30,11 +30,11 @@ import {
 const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 function startNote() {
-  router.push('/notes/new');
+  router.navigate('/notes/new');
 }
 
 function startSticky() {
-  router.push('/notes/new?isSticky=true');
+  router.navigate('/notes/new?isSticky=true');
 }
 
 function NotesSegment(segmentProps) {

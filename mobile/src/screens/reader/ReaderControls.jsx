@@ -7,9 +7,9 @@ import { useState } from 'react';
 
 import { PageSlider } from './PageSlider';
 import { ReaderToolbar } from './ReaderToolbar';
-import { BookmarkSheet } from '../../components/BookmarkSheet';
-import { NotesDrawer } from '../../components/NotesDrawer';
-import { ReadingThemeSheet } from '../../components/ReadingThemeSheet';
+import { ReadingThemeSheet } from '../../components/billing/ReadingThemeSheet';
+import { BookmarkSheet } from '../../components/library/BookmarkSheet';
+import { NotesDrawer } from '../../components/library/NotesDrawer';
 import { useDependencies } from '../../context';
 import { getSplitReaderHref } from '../../lib/routes';
 import { saveDocument } from '../../operations/savedDocuments';
@@ -51,7 +51,7 @@ export function ReaderControls({ pane, document }) {
       onPress: bookmarkPage,
     },
     { label: 'Notes', icon: NotebookPen, onPress: () => setSheet({ name: 'notes' }) },
-    { label: 'Side by side', icon: Rows2, onPress: () => router.push(splitReaderHref) },
+    { label: 'Side by side', icon: Rows2, onPress: () => router.navigate(splitReaderHref) },
     { label: 'Reading theme', icon: SunMoon, onPress: () => setSheet({ name: 'theme' }) },
   ];
   return (

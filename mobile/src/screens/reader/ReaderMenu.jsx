@@ -7,10 +7,10 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AddToCollectionSheet } from '../../components/AddToCollectionSheet';
-import { BookmarkRow } from '../../components/BookmarkRow';
-import { BookmarkSheet } from '../../components/BookmarkSheet';
-import { ReportSheet } from '../../components/ReportSheet';
+import { ReportSheet } from '../../components/community/ReportSheet';
+import { AddToCollectionSheet } from '../../components/library/AddToCollectionSheet';
+import { BookmarkRow } from '../../components/library/BookmarkRow';
+import { BookmarkSheet } from '../../components/library/BookmarkSheet';
 import { useRequireAccount } from '../../components/useRequireAccount';
 import { describeDocument, getMaterialId, isPublicDocument } from '../../lib/documents';
 import { formatCount } from '../../lib/format';
@@ -59,7 +59,7 @@ export function ReaderMenu({ document, onGoToPage }) {
     materialId && {
       label: document.kind === 'material' ? 'Details' : 'Question details',
       icon: Info,
-      onPress: () => router.push(`/materials/${materialId}`),
+      onPress: () => router.navigate(`/materials/${materialId}`),
     },
     isPublicDocument(document) && {
       label: 'Report',
