@@ -1,7 +1,7 @@
 // Exports the Android and iOS release bundles, and proves from their source maps that they hold
 // nothing from dev/.
 
-import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from './environment.mjs';
@@ -9,11 +9,8 @@ import { exitWithError, runCommand } from './processes.mjs';
 
 const PLATFORMS = ['android', 'ios'];
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'artifacts/bundles');
-// Metro caches inlined environment variables, and the placeholder URL must not reach a real export.
-const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/check-bundles');
 
 function exportBundles() {
-  mkdirSync(CACHE_DIRECTORY, { recursive: true });
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   // The Hermes compiler has no build for Linux on Arm, and bytecode adds no source to the maps.
   const outputArguments = ['--no-bytecode', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
@@ -23,7 +20,6 @@ function exportBundles() {
       ...process.env,
       ...EXPO_ENVIRONMENT,
       EXPO_PUBLIC_API_URL: 'https://api.pastwise.example',
-      TMPDIR: CACHE_DIRECTORY,
     },
   });
 }
