@@ -2,14 +2,14 @@
 
 import uuid
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer, raiseload
 
 from pastwise.accounts.models import User
 from pastwise.billing.access import has_answer_key_access
 from pastwise.catalogue.models import AnswerKey, Material, ModerationStatus, Solution, Submission
-from pastwise.catalogue.visibility import is_visible_to
+from pastwise.catalogue.visibility import is_approved, is_visible_to
 from pastwise.core.caching import NO_CACHING
 from pastwise.core.errors import ForbiddenError, NotFoundError
 from pastwise.storage.file_storage import is_file_key
@@ -20,10 +20,22 @@ from pastwise.usage.service import has_file_grant
 REVALIDATED_CACHING = "private, no-cache"
 PUBLIC_CACHING = "public, max-age=604800, immutable"
 
+APPROVED_MATERIAL_BY_THUMBNAIL = (
+    select(Material.id)
+    .join(Material.document)
+    .where(Document.thumbnail_key == bindparam("file_key"), is_approved(Material))
+)
+
 
 class UnknownFileError(NotFoundError):
     def __init__(self, file_key: str) -> None:
         super().__init__("file_not_found", f"no visible file has fileKey {file_key!r}")
+
+
+async def is_catalogue_thumbnail(db_session: AsyncSession, file_key: str) -> bool:
+    return is_file_key(file_key) and bool(
+        await db_session.scalar(APPROVED_MATERIAL_BY_THUMBNAIL, {"file_key": file_key})
+    )
 
 
 async def find_submission(
@@ -55,6 +67,9 @@ async def authorize_file(
     db_session: AsyncSession, file_key: str, viewer: User | None, installation_id: uuid.UUID | None
 ) -> str:
     """Raise unless the caller may read `file_key`. Return the file's `Cache-Control` value."""
+    # Most file requests come from the app's image loader, which sends no installation id.
+    if installation_id is None and await is_catalogue_thumbnail(db_session, file_key):
+        return PUBLIC_CACHING
     match = await find_submission(db_session, file_key, viewer)
     if match is None:
         raise UnknownFileError(file_key)
