@@ -21,10 +21,11 @@ export async function saveThumbnail(dependencies, thumbnailKey) {
 
 /** The library outlives sign-out, so it omits what only an author or a moderator may see. */
 function omitPrivateFields(document) {
+  // The store merges, so an omitted `thumbnailKey` keeps the one that was saved before a takedown.
+  const { thumbnailKey, rejectReason, ...publicFields } = document;
   const { status, solutions } = document;
   return {
-    ...document,
-    ...(status !== 'approved' && { thumbnailKey: null, rejectReason: null }),
+    ...(status === 'approved' ? document : publicFields),
     ...(solutions && { solutions: solutions.filter((solution) => solution.status === 'approved') }),
   };
 }

@@ -71,14 +71,19 @@ export async function trackPendingCapture(dependencies, target, openPicker) {
   }
 }
 
+/** Returns the pending capture's target if the user can open its form, and otherwise null. */
+export function getResumableCaptureTarget(dependencies) {
+  const hasAccount = selectHasCompleteAccount(dependencies.stores.session.getState());
+  return hasAccount ? getPendingCaptureTarget(dependencies) : null;
+}
+
 /**
- * Runs at launch. Deletes the answer key files that a killed process left, except those of an
- * interrupted capture. Resolves with that capture's target, or null.
+ * Deletes the answer key files and unreferenced files that a killed process left, except those of
+ * a resumable capture. The drafts must have loaded successfully, and no edit may be running.
  */
-export async function restoreUploadDrafts(dependencies) {
+export async function pruneUploadDrafts(dependencies) {
   const { services, stores } = dependencies;
-  const hasAccount = selectHasCompleteAccount(stores.session.getState());
-  const captureTarget = hasAccount ? getPendingCaptureTarget(dependencies) : null;
+  const captureTarget = getResumableCaptureTarget(dependencies);
   for (const { target } of selectUnsentDrafts(stores.drafts.getState())) {
     if (target.kind === 'key' && target.href !== captureTarget?.href) {
       await discardAttachments(dependencies, target);
@@ -91,5 +96,4 @@ export async function restoreUploadDrafts(dependencies) {
   if (captureTarget === null) {
     await services.pickers.deleteTemporaryFiles();
   }
-  return captureTarget;
 }
