@@ -25,7 +25,7 @@ function OfflineToggle({ network }) {
   );
 }
 
-/** Drives the fakes. It renders beside `AppRoot`, collapsed to a handle at the screen's edge. */
+/** Controls the fakes. It renders beside `AppRoot`, collapsed to a handle at the screen's edge. */
 export function DevControls({ services }) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (

@@ -1,4 +1,4 @@
-// Exports the Android and iOS release bundles, and proves from their source maps that they hold
+// Exports the Android and iOS release bundles, and checks in their source maps that they contain
 // nothing from dev/.
 
 import { readdirSync, readFileSync } from 'node:fs';
@@ -37,12 +37,14 @@ function checkBundle(platform) {
   const appPaths = sourcePaths.filter((sourcePath) => sourcePath.startsWith('/mobile/src/'));
   const devPaths = sourcePaths.filter((sourcePath) => sourcePath.startsWith('/dev/'));
   if (appPaths.length === 0) {
-    exitWithError(`The ${platform} source maps list no file in /mobile/src/, so prove nothing.`);
+    exitWithError(`The ${platform} source maps must list files in /mobile/src/, got none.`);
   }
   if (devPaths.length > 0) {
-    exitWithError(`The ${platform} release bundle holds files from dev/: ${devPaths.join(', ')}`);
+    exitWithError(
+      `The ${platform} release bundle contains files from dev/: ${devPaths.join(', ')}`,
+    );
   }
-  console.log(`The ${platform} bundle holds ${appPaths.length} mobile/src files and no dev file.`);
+  console.log(`The ${platform} bundle has ${appPaths.length} mobile/src files and no dev file.`);
 }
 
 exportBundles();

@@ -11,7 +11,7 @@ const READ_BY_ENDING = {
   stall: () => new Promise(() => {}),
 };
 
-/** A streamed response. After `content`, its body meets `ending`: `close`, `reset` or `stall`. */
+/** A streamed response. `ending` follows `content`, and is `close`, `reset` or `stall`. */
 export function buildResponse({
   content = buildFileContent(),
   status = 200,

@@ -10,7 +10,7 @@ function runExpoConfig(apiUrl) {
 }
 
 it.each(['', 'http://api.pastwise.example'])(
-  'refuses a release build with the address %j',
+  'rejects a release build with the address %j',
   (apiUrl) => {
     const { status, stderr } = runExpoConfig(apiUrl);
 

@@ -3,13 +3,9 @@ import path from 'node:path';
 
 import { isHiddenFromAccessibility, screen } from 'expo-router/testing-library';
 
-import { launchDependencies } from './support/dependencies';
-import { MATERIAL } from './support/documents';
-import { buildNote, putNotes } from './support/notes';
+import { launchWithLibrary } from './support/library';
 import { advanceTime, renderApp } from './support/renderApp';
 import { buildUser } from '../../dev/fakes/fixtures';
-import { addToCollection, createCollection } from '../src/operations/collections';
-import { downloadDocument } from '../src/operations/downloads';
 
 const NOT_FOUND_TITLE = 'Page not found';
 const CRASH_TITLE = 'Something went wrong';
@@ -42,16 +38,6 @@ const HREFS_BY_ROUTE = {
 const ROUTE_CASES = ROUTES.flatMap((route) =>
   (HREFS_BY_ROUTE[route] ?? [`/${route}`]).map((href) => ({ route, href })),
 );
-
-async function launchWithLibrary(user) {
-  const dependencies = await launchDependencies({ user });
-  jest.spyOn(dependencies.services, 'createUuid').mockReturnValueOnce('collection-1');
-  addToCollection(dependencies, createCollection(dependencies, 'Exams'), MATERIAL);
-  putNotes(dependencies, [buildNote(), buildNote({ id: 'note-2', title: '', isSticky: true })]);
-  dependencies.stores.bookmarks.getState().saveBookmark(MATERIAL, 2);
-  await downloadDocument(dependencies, MATERIAL);
-  return dependencies;
-}
 
 function isTextElement({ type }) {
   return type === 'Text' || type === 'TextInput';
@@ -101,10 +87,10 @@ describe.each([
     })),
   },
 ])('a cold start as a $viewer', ({ user, routeCases }) => {
-  it.each(routeCases)('renders $href', async ({ route, href }) => {
+  it.each(routeCases)('renders a valid screen at $href', async ({ route, href }) => {
     const logError = jest.spyOn(console, 'error');
 
-    await renderApp(href, { dependencies: await launchWithLibrary(user) });
+    await renderApp(href, { dependencies: await launchWithLibrary({ user }) });
     await advanceTime(1000);
 
     expect(logError).not.toHaveBeenCalled();

@@ -73,7 +73,7 @@ export function RetryBanner({ error, onRetry }) {
   return <Banner text={getErrorText(error)} action={<RetryLink onRetry={onRetry} />} />;
 }
 
-/** Says why a screen shows saved data instead of the server's. */
+/** Explains why a screen shows saved data instead of the server's. */
 export function SavedCopyBanner({ query: { error, refetch } }) {
   if (!useIsOnline() || isConnectionError(error)) {
     return <Banner icon={WifiOff} text="You're offline. Showing what's saved on this phone." />;

@@ -32,8 +32,8 @@ export function useRequireAccount() {
   };
 }
 
-/** Returns `pushWithAccount(href)`, which opens a screen that needs an account. */
-export function usePushWithAccount() {
+/** Returns `navigateWithAccount(href)`, which opens a screen that needs an account. */
+export function useNavigateWithAccount() {
   const requireAccount = useRequireAccount();
   return (href) => requireAccount(() => router.navigate(href));
 }

@@ -3,7 +3,7 @@ import { compareByNewestSession, listSessionYears } from './sessionYears';
 
 const RECENT_SESSION_COUNT = 5;
 
-/** The session under way is left out: its exam may not have been written yet. */
+/** Excludes the current session: its exam may not have been written yet. */
 function listMissingSessionRows(pastQuestionRows) {
   return listSessionYears(RECENT_SESSION_COUNT + 1)
     .slice(1)

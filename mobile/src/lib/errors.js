@@ -9,12 +9,12 @@ export class AppError extends Error {
   }
 }
 
-/** True when no response arrived. A phone whose data has run out fails this way too. */
+/** True when no response arrived. An exhausted data plan causes the same errors. */
 export function isConnectionError(error) {
   return error?.code === 'network_error' || error?.code === 'timeout';
 }
 
-/** True when the server gave no answer about the request, so a retry may succeed. */
+/** True for a connection error or a 5xx, after which a retry may succeed. */
 export function isTransientError(error) {
   return isConnectionError(error) || error?.status >= 500;
 }

@@ -6,7 +6,7 @@ import { REPORT_TARGETS } from './reports';
 export const ITEM_KINDS = [
   { value: 'material', countName: 'material', label: 'Upload', tabLabel: 'Uploads' },
   { value: 'solution', countName: 'solution', label: 'Solution', tabLabel: 'Solutions' },
-  { value: 'answer_key', countName: 'answerKey', label: 'Answer key', tabLabel: 'Keys' },
+  { value: 'answer_key', countName: 'answerKey', label: 'Official key', tabLabel: 'Keys' },
   { value: 'report', countName: 'report', label: 'Report', tabLabel: 'Reports' },
   {
     value: 'course_suggestion',

@@ -58,7 +58,7 @@ export function searchNotes(notes, query, documentsByKey) {
 }
 
 /**
- * Returns a list row's `{title, preview}`. The first line stands in for a missing title, and the
+ * Returns a list row's `{title, preview}`. The title defaults to the first line, and the
  * preview starts at the first line that has a word of `query`.
  */
 export function summarizeNote(note, query) {

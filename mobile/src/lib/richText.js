@@ -85,7 +85,7 @@ export function hasUnsupportedTags(html) {
   return [...html.matchAll(/<(\w+)/g)].some(([, tag]) => !SUPPORTED_TAGS.includes(tag));
 }
 
-/** Returns the sanitized start of `html`, ending in an ellipsis when text was left out. */
+/** Returns the sanitized start of `html`, ending in an ellipsis if it was truncated. */
 export function truncateHtml(html, { maxLineCount, maxCharacterCount }) {
   const lines = parseLines(html).filter(({ spans }) => spans.length > 0);
   const keptLines = [];

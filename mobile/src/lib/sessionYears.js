@@ -2,7 +2,7 @@ import { getWestAfricaClock } from './dates';
 
 const SESSION_START_MONTH_INDEX = 8;
 
-/** Lists `count` sessions, newest first, from the one that is under way. One starts in September. */
+/** Lists `count` sessions, newest first, from the current one. A session starts in September. */
 export function listSessionYears(count) {
   const clock = getWestAfricaClock();
   const startYear = clock.year() - (clock.month() < SESSION_START_MONTH_INDEX ? 1 : 0);

@@ -68,7 +68,7 @@ async function appendPhotos(dependencies, target, uris) {
   for (const uri of uris) {
     const photos = listAttachments(dependencies, target);
     if (photos.length === MAX_PHOTO_COUNT) {
-      throw new AppError('too_many_files', `an upload holds at most ${MAX_PHOTO_COUNT} photos`);
+      throw new AppError('too_many_files', `the photo count must be at most ${MAX_PHOTO_COUNT}`);
     }
     try {
       const photo = await createPhoto(dependencies, uri);
@@ -151,7 +151,7 @@ export async function editAttachments(dependencies, { operation, target, options
   try {
     await operation(dependencies, target, options);
   } finally {
-    // Converting 20 photos can outlast a sign-out, and would then refill the erased drafts.
+    // Converting 20 photos can finish after a sign-out, and would recreate the erased draft.
     if (stores.session.getState().user?.id !== initialUserId) {
       await discardAttachments(dependencies, target);
     }

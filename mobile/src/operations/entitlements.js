@@ -81,9 +81,10 @@ export async function submitReceipt(dependencies, queuedReceipt) {
 /** Posts the queued receipts of `userId`, and resolves with `{result}` or `{error}` for each. */
 export async function submitQueuedReceipts(dependencies, userId) {
   const outcomes = [];
-  for (const queued of selectQueuedReceipts(dependencies.stores.receipts.getState(), userId)) {
+  const queuedReceipts = selectQueuedReceipts(dependencies.stores.receipts.getState(), userId);
+  for (const queuedReceipt of queuedReceipts) {
     try {
-      outcomes.push({ result: await submitReceipt(dependencies, queued) });
+      outcomes.push({ result: await submitReceipt(dependencies, queuedReceipt) });
     } catch (error) {
       outcomes.push({ error });
       if (isConnectionError(error)) {
@@ -118,9 +119,11 @@ async function recoverReceipts({ services, stores }, userId) {
 async function retryPurchases(dependencies, userId) {
   await recoverReceipts(dependencies, userId);
   const outcomes = await submitQueuedReceipts(dependencies, userId);
-  const rejected = outcomes.find(({ error }) => error && isFinalRejection(error));
-  if (rejected) {
-    dependencies.stores.receipts.getState().setRejection({ userId, code: rejected.error.code });
+  const rejectedOutcome = outcomes.find(({ error }) => error && isFinalRejection(error));
+  if (rejectedOutcome) {
+    dependencies.stores.receipts
+      .getState()
+      .setRejection({ userId, code: rejectedOutcome.error.code });
   }
 }
 
@@ -145,7 +148,7 @@ export async function syncEntitlements(dependencies) {
     await retryPurchases(dependencies, userId);
     return { error: null };
   } catch (error) {
-    // A phone whose data has run out still reports a connection.
+    // A phone with an exhausted data plan still reports a connection.
     if (error.code === 'network_error') {
       await applyLapseRules(dependencies, { isOffline: true });
     }

@@ -28,7 +28,7 @@ async function findIntactDownload(dependencies, documentRef) {
   return null;
 }
 
-/** Only the daily limit refuses a download: a slow server or a takedown does not. */
+/** Only the daily limit blocks opening a download: a slow server or a takedown does not. */
 async function recordDownloadOpen(dependencies, documentRef) {
   if (!dependencies.services.network.getIsOnline()) {
     return;

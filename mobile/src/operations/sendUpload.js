@@ -36,7 +36,9 @@ async function postWithTimeout(postForm, { signal, onProgress, ...request }) {
     return await postForm({ ...request, signal: controller.signal, onProgress: handleProgress });
   } catch (cause) {
     const hasTimedOut = controller.signal.aborted && !signal.aborted;
-    throw hasTimedOut ? new AppError('timeout', 'the upload stalled', { cause }) : cause;
+    throw hasTimedOut
+      ? new AppError('timeout', 'no progress before the timeout', { cause })
+      : cause;
   } finally {
     clearTimeout(timer);
   }

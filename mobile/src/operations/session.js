@@ -118,7 +118,7 @@ async function endSession(dependencies) {
   queryClient.resetQueries();
 }
 
-/** Works offline, because a shared phone may change hands without data. */
+/** Works offline, because the user of a shared phone can change without a connection. */
 export async function signOut(dependencies) {
   const { services, stores } = dependencies;
   await services.secureStore.setItem(SIGNED_OUT_TOKEN_KEY, stores.session.getState().token);

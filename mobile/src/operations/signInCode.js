@@ -1,8 +1,8 @@
 const MAX_RESEND_DELAY_SECONDS = 60;
 
 /**
- * Asks for a sign-in code, and resolves with the time from which it can be resent. A refusal
- * within the resend delay counts as sent: the previous code is still on its way.
+ * Requests a sign-in code, and resolves with the time from which it can be resent. A 429
+ * within the resend delay counts as sent: the previous code may not be delivered yet.
  */
 export async function requestSignInCode({ api }, email) {
   try {

@@ -29,7 +29,7 @@ async function checkResponse({ api }, response, signal) {
     throw new AppError('network_error', `expected a file, got ${status} with ${contentType}`);
   }
   if (status === 401) {
-    // The API client ends the session when this request meets the same 401.
+    // The API client ends the session when this request receives the same 401.
     api.getUsage().catch(() => {});
   }
   const { code, message } = await awaitNetwork(response.json(), signal);

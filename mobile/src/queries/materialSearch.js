@@ -10,7 +10,7 @@ import { searchMaterialsOffline } from '../lib/offlineSearch';
 
 /**
  * Searches the catalogue and the downloads together. Matching downloads show at once, because a
- * phone whose data has run out still reports a connection. `filters` must be a stable object.
+ * phone with an exhausted data plan still reports a connection. `filters` must be a stable object.
  *
  * `status` is `loading`, `offline`, `error` or `loaded`. Only with `loaded` do `materials` hold
  * the server's results for the current input.

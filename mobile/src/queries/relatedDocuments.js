@@ -2,7 +2,7 @@ import { useDocument } from './documents';
 import { useMaterialAnswerKey } from './entitlements';
 import { getMaterialId } from '../lib/documents';
 
-/** Lists the paper that `document` is or answers, its key and its solutions, without `document`. */
+/** Lists the material of `document`, its key and its solutions, without `document` itself. */
 export function useRelatedDocuments(document) {
   const materialId = document && getMaterialId(document);
   const material = useDocument(materialId ? { kind: 'material', id: materialId } : null).data;

@@ -14,7 +14,7 @@ import { secureStore } from './secureStore';
 import { shareJsonFile } from './sharing';
 import { createApiClient } from '../api/client';
 
-/** Returns everything that the app takes from the phone. `docs/architecture.md` lists the roles. */
+/** Returns the adapters of the native libraries. `docs/architecture.md` lists the entry points. */
 export function createDeviceServices() {
   return {
     apiUrl: process.env.EXPO_PUBLIC_API_URL,

@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { createStore } from 'zustand';
 
-/** Reports online until the phone says otherwise, so that launch does not wait for an answer. */
+/** Reports online until the first network state arrives, so that launch does not wait for it. */
 export function createNetwork() {
   const store = createStore(() => true);
   let hasReceivedEvent = false;

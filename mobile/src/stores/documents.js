@@ -14,11 +14,14 @@ export function createDocumentsStore(files) {
       saveDocument: (document) =>
         set((state) => {
           const documentKey = getDocumentKey(document);
-          const previous = state.documentsByKey[documentKey];
-          const merged = replaceEqualDeep(previous, { ...previous, ...document });
-          return merged === previous
+          const previousDocument = state.documentsByKey[documentKey];
+          const mergedDocument = replaceEqualDeep(previousDocument, {
+            ...previousDocument,
+            ...document,
+          });
+          return mergedDocument === previousDocument
             ? state
-            : { documentsByKey: { ...state.documentsByKey, [documentKey]: merged } };
+            : { documentsByKey: { ...state.documentsByKey, [documentKey]: mergedDocument } };
         }),
 
       /** Removes every document whose key is not in the set `documentKeys`. */

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { createPersistedStore } from './createPersistedStore';
 import { omitKey } from '../lib/objects';
 
-// The count and the hash are part of the file format: changing either misplaces saved notes.
+// The count and the hash are part of the file format: a change maps ids to other shards.
 const SHARD_COUNT = 32;
 
 function getShardIndex(noteId) {

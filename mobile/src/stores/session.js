@@ -2,7 +2,7 @@ import { createPersistedStore } from './createPersistedStore';
 
 /**
  * `user` is saved here, and `token` in the secure store. After a 401 the user stays without a
- * token, so that the next sign-in can tell whether the same person returned.
+ * token, so that the next sign-in can detect a change of user.
  */
 export function createSessionStore(files) {
   return createPersistedStore({

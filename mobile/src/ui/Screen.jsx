@@ -30,7 +30,7 @@ export function Screen({ statusBarStyle, isKeyboardAvoiding = true, children }) 
   );
 }
 
-/** Returns the height of the home bar, which the keyboard covers while it is open. */
+/** Returns the height of the bottom inset, which the keyboard covers while it is open. */
 export function useBottomInset() {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);

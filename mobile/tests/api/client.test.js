@@ -21,7 +21,7 @@ function createClient(sendResponse) {
   return { api: createApiClient(options), adapter, ...options };
 }
 
-function respondWith(status, data, headers) {
+function respondWithStatus(status, data, headers) {
   return async (config) => {
     const responseHeaders = new AxiosHeaders({ 'content-type': 'application/json', ...headers });
     const response = { status, data, headers: responseHeaders };
@@ -32,7 +32,7 @@ function respondWith(status, data, headers) {
   };
 }
 
-function failWith(axiosCode) {
+function failWithAxiosCode(axiosCode) {
   return () => Promise.reject(new AxiosError('no response', axiosCode));
 }
 
@@ -42,15 +42,15 @@ afterEach(() => {
 
 describe('the API client', () => {
   it('sends the session headers', async () => {
-    const { api, adapter } = createClient(respondWith(200, {}));
+    const { api, adapter } = createClient(respondWithStatus(200, {}));
 
     await api.getUsage();
 
     expect(adapter.mock.lastCall[0].headers.Authorization).toBe('Bearer token-1');
   });
 
-  it('times out after 20 seconds', async () => {
-    const { api, adapter } = createClient(respondWith(200, {}));
+  it('sets a timeout of 20 seconds', async () => {
+    const { api, adapter } = createClient(respondWithStatus(200, {}));
 
     await api.getUsage();
 
@@ -58,7 +58,7 @@ describe('the API client', () => {
   });
 
   it('percent-encodes an id from a deep link', async () => {
-    const { api, adapter } = createClient(respondWith(200, {}));
+    const { api, adapter } = createClient(respondWithStatus(200, {}));
 
     await api.getMaterial('../me/export');
 
@@ -68,26 +68,26 @@ describe('the API client', () => {
   it.each([
     [
       'an error body',
-      respondWith(409, { code: 'duplicate_file' }),
+      respondWithStatus(409, { code: 'duplicate_file' }),
       { code: 'duplicate_file', status: 409 },
     ],
-    ['Retry-After', respondWith(429, {}, { 'retry-after': '42' }), { retryAfterSeconds: 42 }],
-    ["a proxy's error page", respondWith(502, '<html>'), { code: 'http_error', status: 502 }],
+    ['Retry-After', respondWithStatus(429, {}, { 'retry-after': '42' }), { retryAfterSeconds: 42 }],
+    ["a proxy's error page", respondWithStatus(502, '<html>'), { code: 'http_error', status: 502 }],
     [
       "a carrier's top-up page",
-      respondWith(200, '<html>', { 'content-type': 'text/html' }),
+      respondWithStatus(200, '<html>', { 'content-type': 'text/html' }),
       { code: 'network_error' },
     ],
-    ['a timeout', failWith('ETIMEDOUT'), { code: 'timeout' }],
-    ['a failed connection', failWith('ERR_NETWORK'), { code: 'network_error' }],
+    ['a timeout', failWithAxiosCode('ETIMEDOUT'), { code: 'timeout' }],
+    ['a failed connection', failWithAxiosCode('ERR_NETWORK'), { code: 'network_error' }],
   ])('converts %s to an AppError', async (_name, sendResponse, expectedError) => {
     const { api } = createClient(sendResponse);
 
     await expect(api.getUsage()).rejects.toMatchObject(expectedError);
   });
 
-  it('reports a 401 for the current token', async () => {
-    const { api, onUnauthorized } = createClient(respondWith(401, { code: 'invalid_token' }));
+  it('calls onUnauthorized after a 401 for the current token', async () => {
+    const { api, onUnauthorized } = createClient(respondWithStatus(401, { code: 'invalid_token' }));
 
     await api.getProfile().catch(() => {});
 
@@ -95,15 +95,15 @@ describe('the API client', () => {
   });
 
   it('ignores a 401 for an earlier token', async () => {
-    const { api, onUnauthorized } = createClient(respondWith(401, { code: 'invalid_token' }));
+    const { api, onUnauthorized } = createClient(respondWithStatus(401, { code: 'invalid_token' }));
 
     await api.revokeToken('token-0').catch(() => {});
 
     expect(onUnauthorized).not.toHaveBeenCalled();
   });
 
-  it('does not sign out on a network failure', async () => {
-    const { api, onUnauthorized } = createClient(failWith('ERR_NETWORK'));
+  it('does not call onUnauthorized after a network failure', async () => {
+    const { api, onUnauthorized } = createClient(failWithAxiosCode('ERR_NETWORK'));
 
     await api.getProfile().catch(() => {});
 

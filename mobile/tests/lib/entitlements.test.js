@@ -1,5 +1,4 @@
 import { buildKeyEntitlement, buildSubscription } from '../../../dev/fakes/api/billing';
-import { getManageSubscriptionUrl } from '../../src/lib/billing';
 import {
   findSubscription,
   formatSubscriptionSummary,
@@ -92,17 +91,5 @@ describe('formatSubscriptionSummary', () => {
     const verifiedTime = Date.parse(verifiedDate);
 
     expect(formatSubscriptionSummary(subscription, { status, verifiedTime })).toBe(expected);
-  });
-});
-
-describe('getManageSubscriptionUrl', () => {
-  it.each([
-    ['app_store', 'https://apps.apple.com/account/subscriptions'],
-    [
-      'google_play',
-      'https://play.google.com/store/account/subscriptions?sku=pastwise_plus_monthly&package=com.example',
-    ],
-  ])('returns the page of %s', (store, expected) => {
-    expect(getManageSubscriptionUrl(store, 'com.example')).toBe(expected);
   });
 });

@@ -42,7 +42,7 @@ describe('searchMaterialsOffline', () => {
     ['heaps federal university zuma', ['note']],
     ['zvu heaps', ['note']],
     ['thermodynamics', []],
-  ])('finds %j', (text, expectedIds) => {
+  ])('maps the query %j to the ids %j', (text, expectedIds) => {
     expect(findIds(text)).toEqual(expectedIds);
   });
 

@@ -47,7 +47,7 @@ describe('hasUnsupportedTags', () => {
 describe('truncateHtml', () => {
   it.each([
     ['keeps text that fits exactly', '<p>abcde</p>', '<p>abcde</p>'],
-    ['closes a format that it cuts', '<p>ab<b>cdefg</b>h</p>', '<p>ab<b>cde</b>…</p>'],
+    ['closes the tag that it truncates', '<p>ab<b>cdefg</b>h</p>', '<p>ab<b>cde</b>…</p>'],
     ['limits the line count', '<p>a</p><p>b</p><p>c</p>', '<p>a</p><p>b…</p>'],
     ['skips blank lines', '<br><p>a</p><br>', '<p>a</p>'],
     ['keeps a surrogate pair whole', '<p>abcd𝑥y</p>', '<p>abcd𝑥…</p>'],

@@ -1,5 +1,4 @@
 import { buildUpload } from '../../../dev/fakes/api/uploads';
-import { parsePriceNaira } from '../../src/lib/prices';
 import {
   checkUploadSize,
   createUploadTarget,
@@ -32,9 +31,11 @@ describe('checkUploadSize', () => {
 });
 
 describe('createUploadTarget', () => {
-  it('ignores the order of parameters, and empty or unknown ones', () => {
-    const routeParams = { type: 'note', title: '', source: 'link', courseCode: 'CSC 201' };
-
+  it.each([
+    ['the order of parameters', { type: 'note', courseCode: 'CSC 201' }],
+    ['an empty parameter', { courseCode: 'CSC 201', type: 'note', title: '' }],
+    ['an unknown parameter', { courseCode: 'CSC 201', type: 'note', source: 'link' }],
+  ])('ignores %s', (_name, routeParams) => {
     const { href } = createUploadTarget('material', routeParams);
 
     expect(href).toBe('/uploads/new?courseCode=CSC%20201&type=note');
@@ -55,15 +56,5 @@ describe('getResendHref', () => {
     [{ status: 'pending' }, null],
   ])('maps a rejected upload with %j to %s', (fields, expectedHref) => {
     expect(getResendHref(buildUpload({ status: 'rejected', ...fields }))).toBe(expectedHref);
-  });
-});
-
-describe('parsePriceNaira', () => {
-  it.each(['1500', ' 1,500 ', '₦1,500', 'N1500', '1500.00'])('reads %j as 1500', (text) => {
-    expect(parsePriceNaira(text)).toBe(1500);
-  });
-
-  it.each(['', '0', '-5', '1.500', '499.99', '15,00', '1e3', '1000001'])('rejects %j', (text) => {
-    expect(parsePriceNaira(text)).toBeNull();
   });
 });

@@ -12,11 +12,16 @@ import {
 import { signOut } from '../../src/operations/session';
 import {
   ATTACHMENTS_DIRECTORY,
+  getResumableCaptureTarget,
   getUploadDraft,
-  restoreUploadDrafts,
 } from '../../src/operations/uploadDrafts';
-import { STORES_DIRECTORY } from '../../src/stores/snapshotFile';
-import { launchDependencies, relaunchDependencies, stayPending } from '../support/dependencies';
+import {
+  failStoreReads,
+  launchDependencies,
+  relaunchDependencies,
+  stallCall,
+} from '../support/dependencies';
+import { listDocumentPaths } from '../support/documents';
 
 const MATERIAL_TARGET = createUploadTarget('material');
 const KEY_TARGET = createUploadTarget('key', { materialId: 'material-1' });
@@ -41,13 +46,8 @@ function listAttachments(target = MATERIAL_TARGET) {
   return getUploadDraft(dependencies, target).attachments;
 }
 
-function listFilePaths() {
-  return dependencies.services.files.listPaths().filter((path) => !path.includes(STORES_DIRECTORY));
-}
-
 async function restartApp() {
   dependencies = await relaunchDependencies(dependencies);
-  return restoreUploadDrafts(dependencies);
 }
 
 describe('attaching a PDF', () => {
@@ -57,7 +57,7 @@ describe('attaching a PDF', () => {
     await restartApp();
 
     expect(listAttachments()).toMatchObject([{ name: 'exam.pdf' }]);
-    expect(listFilePaths()).toEqual([listAttachments()[0].path]);
+    expect(listDocumentPaths(dependencies)).toEqual([listAttachments()[0].path]);
   });
 
   it('attaches nothing when the picker is cancelled', async () => {
@@ -74,7 +74,7 @@ describe('attaching a PDF', () => {
 
     await expect(applyEdit(attachPdf)).rejects.toMatchObject({ code: 'file_too_large' });
 
-    expect(listFilePaths()).toEqual([]);
+    expect(listDocumentPaths(dependencies)).toEqual([]);
   });
 
   it('rejects with save_failed when the disk is full', async () => {
@@ -135,7 +135,7 @@ describe('editing photos', () => {
     await applyEdit(rotatePhoto, listAttachments()[0]);
 
     const [{ sourcePath, path }] = listAttachments();
-    expect(listFilePaths()).toEqual([sourcePath, path]);
+    expect(listDocumentPaths(dependencies)).toEqual([sourcePath, path]);
   });
 
   it('moves a photo to an index', async () => {
@@ -153,10 +153,12 @@ describe('editing photos', () => {
 
     await applyEdit(removePhoto, firstPhoto);
 
-    expect(listFilePaths()).toEqual([secondPhoto.sourcePath, secondPhoto.path]);
+    expect(listDocumentPaths(dependencies)).toEqual([secondPhoto.sourcePath, secondPhoto.path]);
   });
+});
 
-  it('keeps no photo whose conversion ends after sign-out', async () => {
+describe('sign-out', () => {
+  it('discards a photo whose conversion finishes later', async () => {
     const { convertPhoto } = pickers;
     jest.spyOn(pickers, 'convertPhoto').mockImplementationOnce(async () => {
       await signOut(dependencies);
@@ -165,30 +167,34 @@ describe('editing photos', () => {
 
     await applyEdit(attachGalleryPhotos);
 
-    expect(listFilePaths()).toEqual([]);
+    expect(listDocumentPaths(dependencies)).toEqual([]);
   });
 
-  it('deletes every file at sign-out', async () => {
+  it('deletes every attachment', async () => {
     await applyEdit(attachGalleryPhotos);
 
     await signOut(dependencies);
 
-    expect(listFilePaths()).toEqual([]);
+    expect(listDocumentPaths(dependencies)).toEqual([]);
   });
 });
 
-describe('restoreUploadDrafts', () => {
-  it('resolves with the target of an interrupted capture', async () => {
-    pickers.capturePhoto = stayPending;
+describe('a restart', () => {
+  it('keeps the target of an interrupted capture', async () => {
+    pickers.capturePhoto = stallCall;
     applyEdit(attachCameraPhoto);
 
-    expect(await restartApp()).toEqual(MATERIAL_TARGET);
+    await restartApp();
+
+    expect(getResumableCaptureTarget(dependencies)).toEqual(MATERIAL_TARGET);
   });
 
-  it('resolves with null after a finished capture', async () => {
+  it('keeps no target of a finished capture', async () => {
     await applyEdit(attachCameraPhoto);
 
-    expect(await restartApp()).toBeNull();
+    await restartApp();
+
+    expect(getResumableCaptureTarget(dependencies)).toBeNull();
   });
 
   it('deletes an unreferenced file once no draft remains', async () => {
@@ -196,7 +202,17 @@ describe('restoreUploadDrafts', () => {
 
     await restartApp();
 
-    expect(listFilePaths()).toEqual([]);
+    expect(listDocumentPaths(dependencies)).toEqual([]);
+  });
+
+  it('deletes no attachment when the drafts store is unreadable', async () => {
+    await applyEdit(attachPdf);
+    const [{ path }] = listAttachments();
+    failStoreReads(dependencies, 'drafts');
+
+    await restartApp();
+
+    expect(listDocumentPaths(dependencies)).toEqual([path]);
   });
 
   it('deletes the files of an answer key', async () => {
@@ -204,12 +220,12 @@ describe('restoreUploadDrafts', () => {
 
     await restartApp();
 
-    expect(listFilePaths()).toEqual([]);
+    expect(listDocumentPaths(dependencies)).toEqual([]);
   });
 
   it('keeps the earlier pages of an answer key whose capture was interrupted', async () => {
     await applyKeyEdit(attachCameraPhoto);
-    pickers.capturePhoto = stayPending;
+    pickers.capturePhoto = stallCall;
     applyKeyEdit(attachCameraPhoto);
 
     await restartApp();

@@ -7,12 +7,13 @@ import { buildUser } from '../../../dev/fakes/fixtures';
 import { syncEntitlements } from '../../src/operations/entitlements';
 import { expireSession, signOut } from '../../src/operations/session';
 import {
+  deferResponse,
   launchDependencies,
-  rejectWith,
+  rejectWithCode,
   relaunchDependencies,
-  signInAs,
+  signInAsUser,
 } from '../support/dependencies';
-import { deferResponse, getKeyAccess, respondWithEntitlements } from '../support/entitlements';
+import { getKeyAccess, respondWithEntitlements } from '../support/entitlements';
 
 const KEY_PATH = 'documents/downloads/key-1.pdf';
 const MATERIAL_PATH = 'documents/downloads/material-1.pdf';
@@ -59,7 +60,7 @@ function syncOnline(dependencies, time, listEntitlements) {
 function syncOffline(dependencies, time) {
   jest.setSystemTime(time);
   dependencies.services.network.setIsOnline(false);
-  dependencies.api.listEntitlements.mockImplementation(rejectWith('network_error'));
+  dependencies.api.listEntitlements.mockImplementation(rejectWithCode('network_error'));
   return syncEntitlements(dependencies);
 }
 
@@ -90,6 +91,13 @@ describe('syncEntitlements online', () => {
     await syncOnline(dependencies, BEFORE_EXPIRY, respondWithEntitlements([buildKeyEntitlement()]));
 
     expect(getBenefits(dependencies)).toEqual({ ...REMOVED, keyAccess: 'granted' });
+  });
+
+  it("locks the other keys of a key's buyer after a lapse", async () => {
+    const dependencies = await launchSubscriber();
+
+    await syncOnline(dependencies, BEFORE_EXPIRY, respondWithEntitlements([buildKeyEntitlement()]));
+
     expect(getKeyAccess(dependencies, 'key-2')).toBe('locked');
   });
 
@@ -134,12 +142,12 @@ describe('syncEntitlements online', () => {
   ])('treats only a connection failure as offline: %s', async (code, status, expected) => {
     const dependencies = await launchSubscriber({ isAutoRenewing: false });
 
-    await syncOnline(dependencies, IN_GRACE_PERIOD, rejectWith(code, status));
+    await syncOnline(dependencies, IN_GRACE_PERIOD, rejectWithCode(code, status));
 
     expect(getBenefits(dependencies)).toEqual(expected);
   });
 
-  it('deletes nothing before the first answer when the saved entitlements are lost', async () => {
+  it('deletes nothing before the first response when the saved entitlements are lost', async () => {
     const dependencies = await launchSubscriber();
     await dependencies.stores.entitlements.eraseStore();
 
@@ -223,7 +231,7 @@ describe('a change of session', () => {
     const dependencies = await launchSubscriber();
     await expireSession(dependencies);
 
-    await signInAs(dependencies, buildUser({ id: 'user-2' }));
+    await signInAsUser(dependencies, buildUser({ id: 'user-2' }));
 
     expect(getBenefits(dependencies)).toEqual(REMOVED);
   });
@@ -232,7 +240,7 @@ describe('a change of session', () => {
     ['sign-out', signOut],
     [
       "another user's sign-in",
-      (dependencies) => signInAs(dependencies, buildUser({ id: 'user-2' })),
+      (dependencies) => signInAsUser(dependencies, buildUser({ id: 'user-2' })),
     ],
   ])('ignores a response that arrives after %s', async (_, changeSession) => {
     const dependencies = await launchSubscriber();

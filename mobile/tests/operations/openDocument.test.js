@@ -2,32 +2,21 @@ import { buildErrorResponse, buildResponse } from '../../../dev/fakes/fetch';
 import { buildAnswerKey, buildMaterial, buildUsage } from '../../../dev/fakes/fixtures';
 import { USAGE_QUERY_KEY } from '../../src/api/queryKeys';
 import { downloadDocument, getDownload } from '../../src/operations/downloads';
-import { discardDamagedFile, openDocument } from '../../src/operations/openDocument';
-import { MAX_READ_CACHE_BYTES, reserveCacheEntry } from '../../src/operations/readCache';
-import { rejectWith, relaunchDependencies, stayPending } from '../support/dependencies';
+import { discardDamagedFile } from '../../src/operations/openDocument';
+import { rejectWithCode, relaunchDependencies, stallCall } from '../support/dependencies';
 import {
   KEY,
   launchWithResponses,
   listDocumentPaths,
   listRequestedFileKeys,
   MATERIAL,
-  runToCompletion,
+  readDocument,
   SOLUTION,
+  startOpen,
 } from '../support/documents';
 
 const PREVIEW_FIELDS = { previewKey: 'preview.webp', previewSizeBytes: 4 };
 const DOWNLOAD_URI = 'file:///documents/downloads/material/material-1.pdf';
-
-function startOpen(dependencies, document, options) {
-  return openDocument(dependencies, document, { page: 1, onPreview: () => {}, ...options });
-}
-
-async function readDocument(dependencies, document, options) {
-  const { filePromise, closeDocument } = startOpen(dependencies, document, options);
-  const { uri } = await filePromise;
-  await closeDocument();
-  return uri;
-}
 
 function buildPreviewResponse() {
   return buildResponse({ content: 'RIFF', contentType: 'image/webp' });
@@ -44,7 +33,7 @@ describe('opening online', () => {
   });
 
   it('requests the grant without waiting for the details', async () => {
-    const dependencies = await launchWithResponses([], { api: { getMaterial: stayPending } });
+    const dependencies = await launchWithResponses([], { api: { getMaterial: stallCall } });
 
     startOpen(dependencies, MATERIAL);
     await jest.advanceTimersByTimeAsync(0);
@@ -61,11 +50,11 @@ describe('opening online', () => {
   });
 
   it.each(['open_limit_reached', 'network_error'])(
-    'refuses even a cached material after %s',
+    'rejects even a cached material with %s',
     async (code) => {
       const dependencies = await launchWithResponses();
       await readDocument(dependencies, MATERIAL);
-      dependencies.api.recordOpen.mockImplementation(rejectWith(code));
+      dependencies.api.recordOpen.mockImplementation(rejectWithCode(code));
 
       await expect(readDocument(dependencies, MATERIAL)).rejects.toMatchObject({ code });
     },
@@ -79,9 +68,15 @@ describe('opening a download', () => {
     return relaunchDependencies(dependencies, { api });
   }
 
-  it('is refused at the daily limit', async () => {
+  async function launchWithMissingFile() {
+    const dependencies = await launchWithDownload();
+    await dependencies.services.files.deleteDirectory('documents/downloads');
+    return dependencies;
+  }
+
+  it('is rejected at the daily limit', async () => {
     const dependencies = await launchWithDownload({
-      recordOpen: rejectWith('open_limit_reached', 429),
+      recordOpen: rejectWithCode('open_limit_reached', 429),
     });
 
     await expect(readDocument(dependencies, MATERIAL)).rejects.toMatchObject({ status: 429 });
@@ -97,7 +92,7 @@ describe('opening a download', () => {
   });
 
   it('waits at most 1 s for the server', async () => {
-    const dependencies = await launchWithDownload({ recordOpen: stayPending });
+    const dependencies = await launchWithDownload({ recordOpen: stallCall });
     const onOpen = jest.fn();
 
     readDocument(dependencies, MATERIAL).then(onOpen);
@@ -107,7 +102,7 @@ describe('opening a download', () => {
   });
 
   it.each([
-    ['a takedown', { recordOpen: rejectWith('material_not_found', 404) }],
+    ['a takedown', { recordOpen: rejectWithCode('material_not_found', 404) }],
     ['a change of fileKey', { getMaterial: async () => buildMaterial({ fileKey: 'small.pdf' }) }],
   ])('succeeds after %s', async (_, api) => {
     const dependencies = await launchWithDownload(api);
@@ -115,18 +110,22 @@ describe('opening a download', () => {
     expect(await readDocument(dependencies, MATERIAL)).toBe(DOWNLOAD_URI);
   });
 
-  it('forgets a missing file and reads online', async () => {
-    const dependencies = await launchWithDownload();
-    await dependencies.services.files.deleteDirectory('documents/downloads');
+  it('reads online when its file is missing', async () => {
+    const dependencies = await launchWithMissingFile();
 
     expect(await readDocument(dependencies, MATERIAL)).toBe('file:///cache/reads/material-1.pdf');
+  });
+
+  it('removes the record of a missing file', async () => {
+    const dependencies = await launchWithMissingFile();
+
+    await readDocument(dependencies, MATERIAL);
 
     expect(getDownload(dependencies, MATERIAL)).toBeUndefined();
   });
 
   it('reports a missing file offline', async () => {
-    const dependencies = await launchWithDownload();
-    await dependencies.services.files.deleteDirectory('documents/downloads');
+    const dependencies = await launchWithMissingFile();
     dependencies.services.network.setIsOnline(false);
 
     await expect(readDocument(dependencies, MATERIAL)).rejects.toMatchObject({
@@ -136,7 +135,7 @@ describe('opening a download', () => {
 
   it('keeps a file that failed to display when the server no longer has it', async () => {
     const dependencies = await launchWithDownload({
-      getMaterial: rejectWith('material_not_found', 404),
+      getMaterial: rejectWithCode('material_not_found', 404),
     });
 
     await discardDamagedFile(dependencies, MATERIAL);
@@ -187,73 +186,6 @@ describe('the preview', () => {
     const dependencies = await launchWithPreview([buildErrorResponse('storage_unavailable', 503)]);
 
     expect(await readDocument(dependencies, MATERIAL)).toContain(MATERIAL.fileKey);
-  });
-});
-
-describe('the read cache', () => {
-  it('lets a material just read download without a transfer', async () => {
-    const dependencies = await launchWithResponses();
-    await readDocument(dependencies, MATERIAL);
-
-    await downloadDocument(dependencies, MATERIAL);
-
-    expect(listRequestedFileKeys(dependencies)).toEqual([MATERIAL.fileKey]);
-    expect(listDocumentPaths(dependencies)).toEqual([
-      'cache/reads/material-1.pdf',
-      'documents/downloads/material/material-1.pdf',
-    ]);
-  });
-
-  it('shares one transfer between two panes and a download', async () => {
-    const dependencies = await launchWithResponses();
-    dependencies.services.fetch.mockImplementation(
-      () => new Promise((resolve) => setTimeout(resolve, 400, buildResponse())),
-    );
-
-    await runToCompletion(
-      Promise.all([
-        readDocument(dependencies, MATERIAL),
-        readDocument(dependencies, MATERIAL),
-        downloadDocument(dependencies, MATERIAL),
-      ]),
-    );
-
-    expect(listRequestedFileKeys(dependencies)).toEqual([MATERIAL.fileKey]);
-  });
-
-  it('continues a shared transfer for the download after the reader closes', async () => {
-    const dependencies = await launchWithResponses([
-      buildResponse({ content: '0', ending: 'reset' }),
-    ]);
-    const { closeDocument } = startOpen(dependencies, MATERIAL);
-    const download = downloadDocument(dependencies, MATERIAL);
-    await jest.advanceTimersByTimeAsync(0);
-
-    await closeDocument();
-
-    expect(await runToCompletion(download)).toBe(true);
-  });
-
-  it('evicts the least recently read file over its limit', async () => {
-    const dependencies = await launchWithResponses();
-    for (const id of ['a', 'b', 'c', 'a']) {
-      await readDocument(dependencies, { kind: 'material', id });
-    }
-
-    const sizeBytes = MAX_READ_CACHE_BYTES - 2 * MATERIAL.sizeBytes;
-    await reserveCacheEntry(dependencies, { fileKey: 'large.pdf', sizeBytes });
-
-    expect(listDocumentPaths(dependencies)).toEqual(['cache/reads/a.pdf', 'cache/reads/c.pdf']);
-  });
-
-  it('keeps no unapproved material', async () => {
-    const getMaterial = async () => buildMaterial({ status: 'pending' });
-    const dependencies = await launchWithResponses([], { api: { getMaterial } });
-
-    await readDocument(dependencies, MATERIAL);
-
-    expect(listDocumentPaths(dependencies)).toEqual([]);
-    expect(dependencies.stores.documents.getState().documentsByKey).toEqual({});
   });
 });
 

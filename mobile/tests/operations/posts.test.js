@@ -1,6 +1,6 @@
 import { buildUser } from '../../../dev/fakes/fixtures';
 import { postReply, postRequest } from '../../src/operations/posts';
-import { launchDependencies, rejectWith, relaunchDependencies } from '../support/dependencies';
+import { launchDependencies, rejectWithCode, relaunchDependencies } from '../support/dependencies';
 
 describe.each([
   ['createRequest', (dependencies, body) => postRequest(dependencies, { body })],
@@ -12,7 +12,7 @@ describe.each([
 
   async function launchWithFailedPost(errorCode) {
     const dependencies = await launchDependencies({ user: buildUser() });
-    dependencies.api[methodName].mockImplementationOnce(rejectWith(errorCode));
+    dependencies.api[methodName].mockImplementationOnce(rejectWithCode(errorCode));
     await expect(sendPost(dependencies, 'Any paper')).rejects.toMatchObject({ code: errorCode });
     return { dependencies, firstKey: getLastKey(dependencies) };
   }

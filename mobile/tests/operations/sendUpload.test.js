@@ -3,12 +3,12 @@ import { createUploadTarget } from '../../src/lib/uploads';
 import { attachGalleryPhotos, movePhoto, rotatePhoto } from '../../src/operations/attachments';
 import { PROCESSING_TIMEOUT_MS, sendUpload } from '../../src/operations/sendUpload';
 import { ATTACHMENTS_DIRECTORY, getUploadDraft } from '../../src/operations/uploadDrafts';
-import { launchDependencies, rejectWith, relaunchDependencies } from '../support/dependencies';
+import { launchDependencies, rejectWithCode, relaunchDependencies } from '../support/dependencies';
 import { stallUpload } from '../support/uploads';
 
 const TARGET = createUploadTarget('material');
 const FIELDS = { courseCode: 'CSC 201', type: 'note', sessionYear: '2023/2024' };
-const UNREACHABLE_API = { uploadMaterial: rejectWith('network_error') };
+const UNREACHABLE_API = { uploadMaterial: rejectWithCode('network_error') };
 
 async function launchWithDraft(api) {
   const dependencies = await launchDependencies({ api, user: buildUser() });
@@ -70,6 +70,7 @@ describe('sendUpload', () => {
 
     await sendDraft(dependencies);
 
+    expect(expectedPaths).not.toEqual([]);
     expect(listDraftPaths(dependencies)).toEqual(expectedPaths);
   });
 

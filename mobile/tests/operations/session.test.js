@@ -12,26 +12,21 @@ import {
   updateProfile,
 } from '../../src/operations/session';
 import {
+  deferResponse,
   launchDependencies,
-  rejectWith,
+  rejectWithCode,
   relaunchDependencies,
-  signInAs,
+  signInAsUser,
 } from '../support/dependencies';
-import { deferResponse } from '../support/entitlements';
+import { getLibraryState, launchWithLibrary } from '../support/library';
 
-const MATERIAL_REF = { kind: 'material', id: 'material-1' };
 const PRIVATE_QUERY_KEY = [...CATALOGUE_QUERY_KEY, 'private'];
 
 async function launchWithData(api) {
-  const dependencies = await launchDependencies({ api, user: buildUser() });
-  dependencies.stores.progress.getState().saveProgress(MATERIAL_REF, 3);
+  const dependencies = await launchWithLibrary({ api, user: buildUser() });
   dependencies.stores.drafts.getState().saveDraft('request', { body: 'Any past test?' });
   dependencies.queryClient.setQueryData(PRIVATE_QUERY_KEY, 'cached');
   return dependencies;
-}
-
-function hasLibrary({ stores }) {
-  return 'material:material-1' in stores.progress.getState().progressByKey;
 }
 
 function hasDraft({ stores }) {
@@ -93,7 +88,7 @@ describe.each([
     "another user's sign-in",
     async (dependencies) => {
       await expireSession(dependencies);
-      await signInAs(dependencies, buildUser({ id: 'user-2', email: 'tunde@example.com' }));
+      await signInAsUser(dependencies, buildUser({ id: 'user-2', email: 'tunde@example.com' }));
     },
   ],
 ])('%s', (_name, changeUser) => {
@@ -139,25 +134,24 @@ describe.each([
 
   it('keeps the library', async () => {
     const dependencies = await launchWithData();
+    const expectedState = getLibraryState(dependencies);
 
     await changeUser(dependencies);
 
-    expect(hasLibrary(dependencies)).toBe(true);
+    expect(getLibraryState(await relaunchDependencies(dependencies))).toEqual(expectedState);
   });
 });
 
 describe('updateProfile', () => {
   it.each([
-    [true, 'Amaka Eze'],
-    [false, 'Amaka Obi'],
-  ])('invalidates cached credits (%s) for displayName %j', async (isInvalidated, displayName) => {
+    ['invalidates the cached catalogue after a change of name', 'Amaka Eze', true],
+    ['keeps the cached catalogue when the name is unchanged', 'Amaka Obi', false],
+  ])('%s', async (_name, displayName, expected) => {
     const dependencies = await launchWithData();
 
     await updateProfile(dependencies, { displayName, faculty: null, level: 300 });
 
-    expect(dependencies.queryClient.getQueryState(PRIVATE_QUERY_KEY)).toMatchObject({
-      isInvalidated,
-    });
+    expect(dependencies.queryClient.getQueryState(PRIVATE_QUERY_KEY).isInvalidated).toBe(expected);
   });
 });
 
@@ -172,7 +166,7 @@ describe('signOut', () => {
   });
 
   it('revokes the token later when it ran offline', async () => {
-    const offlineLaunch = await launchWithData({ revokeToken: rejectWith('network_error') });
+    const offlineLaunch = await launchWithData({ revokeToken: rejectWithCode('network_error') });
     await signOut(offlineLaunch);
     const onlineLaunch = await relaunchDependencies(offlineLaunch);
 
@@ -193,37 +187,40 @@ describe('a 401', () => {
 
   it('keeps the library', async () => {
     const dependencies = await launchWithData();
+    const expectedState = getLibraryState(dependencies);
 
     await expireSession(dependencies);
 
-    expect(hasLibrary(dependencies)).toBe(true);
+    expect(getLibraryState(await relaunchDependencies(dependencies))).toEqual(expectedState);
   });
 
   it('keeps the drafts when the same user signs in again', async () => {
     const dependencies = await launchWithData();
 
     await expireSession(dependencies);
-    await signInAs(dependencies, buildUser());
+    await signInAsUser(dependencies, buildUser());
 
     expect(hasDraft(dependencies)).toBe(true);
   });
 });
 
 describe('deleteAccount', () => {
-  it('wipes the device after the server confirms', async () => {
+  it('erases the library after the request succeeds', async () => {
+    const emptyState = getLibraryState(await launchDependencies());
     const dependencies = await launchWithData();
 
     await deleteAccount(dependencies);
 
-    expect(hasLibrary(await relaunchDependencies(dependencies))).toBe(false);
+    expect(getLibraryState(await relaunchDependencies(dependencies))).toEqual(emptyState);
   });
 
-  it('wipes nothing when the request fails', async () => {
-    const dependencies = await launchWithData({ deleteAccount: rejectWith('timeout') });
+  it('keeps the library when the request fails', async () => {
+    const dependencies = await launchWithData({ deleteAccount: rejectWithCode('timeout') });
+    const expectedState = getLibraryState(dependencies);
 
     await expect(deleteAccount(dependencies)).rejects.toMatchObject({ code: 'timeout' });
 
-    expect(hasLibrary(dependencies)).toBe(true);
+    expect(getLibraryState(await relaunchDependencies(dependencies))).toEqual(expectedState);
   });
 });
 

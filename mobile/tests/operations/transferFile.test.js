@@ -18,6 +18,21 @@ function runTransfer(dependencies) {
   return runToCompletion(transferFile(dependencies, MATERIAL, PATH));
 }
 
+async function startStalledTransfer(options) {
+  const dependencies = await launchWithResponses([buildPartialResponse(0, 512, 'stall')]);
+  const transfer = transferFile(dependencies, MATERIAL, PATH, options);
+  await jest.advanceTimersByTimeAsync(0);
+  return { dependencies, transfer };
+}
+
+async function cancelStalledTransfer() {
+  const controller = new AbortController();
+  const { dependencies, transfer } = await startStalledTransfer({ signal: controller.signal });
+  controller.abort();
+  await expect(transfer).rejects.toMatchObject({ code: 'cancelled' });
+  return dependencies;
+}
+
 describe('transferFile', () => {
   it('leaves only the complete file', async () => {
     const dependencies = await launchWithResponses();
@@ -27,14 +42,16 @@ describe('transferFile', () => {
     expect(listDocumentPaths(dependencies)).toEqual([PATH]);
   });
 
-  it('reports progress, and writes no destination, while the body is incomplete', async () => {
-    const dependencies = await launchWithResponses([buildPartialResponse(0, 512, 'stall')]);
-
-    transferFile(dependencies, MATERIAL, PATH);
-    await jest.advanceTimersByTimeAsync(0);
+  it('reports the progress of an incomplete body', async () => {
+    const { dependencies } = await startStalledTransfer();
 
     expect(dependencies.stores.transfers.getState().percentsByFileKey[MATERIAL.fileKey]).toBe(25);
-    expect(listDocumentPaths(dependencies)).not.toContain(PATH);
+  });
+
+  it('writes an incomplete body only to a temporary file', async () => {
+    const { dependencies } = await startStalledTransfer();
+
+    expect(listDocumentPaths(dependencies)).toEqual([expect.stringContaining('cache/temporary/')]);
   });
 
   it.each(['reset', 'close', 'stall'])('resumes by Range after an early %s', async (ending) => {
@@ -49,7 +66,7 @@ describe('transferFile', () => {
     expect(await dependencies.services.files.readText(PATH)).toBe(CONTENT);
   });
 
-  it('starts over when the server ignores Range', async () => {
+  it('restarts at offset 0 when the server ignores Range', async () => {
     const dependencies = await launchWithResponses([buildPartialResponse(0, 500, 'reset')]);
 
     await runTransfer(dependencies);
@@ -115,17 +132,14 @@ describe('transferFile', () => {
     expect(dependencies.services.fetch).toHaveBeenCalledTimes(1);
   });
 
-  it('aborts the request and leaves no file when cancelled', async () => {
-    const dependencies = await launchWithResponses([buildPartialResponse(0, 500, 'stall')]);
-    const controller = new AbortController();
-    const transfer = transferFile(dependencies, MATERIAL, PATH, { signal: controller.signal });
-    await jest.advanceTimersByTimeAsync(0);
+  it('aborts the request when cancelled', async () => {
+    const { services } = await cancelStalledTransfer();
 
-    controller.abort();
+    expect(services.fetch.mock.calls[0][1].signal.aborted).toBe(true);
+  });
 
-    await expect(transfer).rejects.toMatchObject({ code: 'cancelled' });
-    expect(dependencies.services.fetch.mock.calls[0][1].signal.aborted).toBe(true);
-    expect(listDocumentPaths(dependencies)).toEqual([]);
+  it('leaves no file when cancelled', async () => {
+    expect(listDocumentPaths(await cancelStalledTransfer())).toEqual([]);
   });
 
   it("never stores a carrier's HTML page, even one of the expected size", async () => {

@@ -2,12 +2,11 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildMaterial } from '../../../dev/fakes/fixtures';
 import { addToCollection, createCollection } from '../../src/operations/collections';
-import { launchDependencies } from '../support/dependencies';
-import { failWrites } from '../support/notes';
+import { failWrites, launchDependencies } from '../support/dependencies';
+import { MATERIAL } from '../support/documents';
 import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
 
 const COLLECTIONS_URL = '/library?tab=collections';
-const MATERIAL = buildMaterial({ kind: 'material' });
 const SECOND_MATERIAL = buildMaterial({ kind: 'material', id: 'material-2', title: 'Heaps' });
 
 /** Renders the tab with the collections "Tests" and "Exams". "Exams" holds `documents`. */
@@ -43,7 +42,7 @@ describe('library', () => {
     expect(screen.getByRole('tab', { name: 'Downloads' })).toBeSelected();
   });
 
-  it('reports a failed save of any store', async () => {
+  it('reports a failed save of the reading progress', async () => {
     const dependencies = await renderApp('/library');
     failWrites(dependencies);
 
@@ -93,13 +92,21 @@ describe('collections tab', () => {
 });
 
 describe('collection screen', () => {
-  it('adds a material from a search and says that it is not downloaded', async () => {
-    await renderCollections();
+  it('adds a material from a search', async () => {
+    const dependencies = await renderCollections();
     await pressControl(/^Exams/);
 
     await pressControl('Add a material');
     await pressControl('Search the catalogue');
     await pressControl(/CSC 201 · Data Structures/);
+
+    expect(listCollections(dependencies)[1].documentKeys).toEqual(['material:material-1']);
+  });
+
+  it('shows the size of an item that is not downloaded', async () => {
+    await renderCollections([MATERIAL]);
+
+    await pressControl(/^Exams/);
 
     expect(screen.getByText('Not downloaded · 2 KB')).toBeVisible();
   });

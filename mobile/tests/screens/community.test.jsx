@@ -1,34 +1,26 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { buildReply, buildRequest, buildRequestPage } from '../../../dev/fakes/api/community';
-import { buildPage, buildSolution, buildUser } from '../../../dev/fakes/fixtures';
+import { buildReply, buildRequestPage } from '../../../dev/fakes/api/community';
+import { buildPage, buildUser } from '../../../dev/fakes/fixtures';
 import { signOut } from '../../src/operations/session';
-import { rejectWith } from '../support/dependencies';
+import { rejectWithCode } from '../support/dependencies';
 import {
   advanceTime,
   enterText,
   pressControl,
   renderApp,
   selectOption,
+  setIsOnline,
 } from '../support/renderApp';
+import { renderThread, THREAD_URL } from '../support/renderThread';
 
 const user = buildUser();
-const THREAD_URL = '/requests/request-1';
 const FORM_URL = '/requests/new?courseCode=CSC%20201&type=test&sessionYear=2022%2F2023&body=Trees';
 
-function renderThread({ request, replies = [buildReply()], api } = {}) {
-  return renderApp(THREAD_URL, {
-    user,
-    api: {
-      getRequest: async () => buildRequest(request),
-      listReplies: async () => buildPage(replies),
-      ...api,
-    },
-  });
-}
-
-function setIsOnline({ network }, isOnline) {
-  return act(async () => network.setIsOnline(isOnline));
+async function submitReply(api) {
+  await renderThread({ api });
+  await enterText('Reply', 'I have it');
+  await pressControl('Send reply');
 }
 
 describe('the feed', () => {
@@ -43,7 +35,7 @@ describe('the feed', () => {
     expect(api.listRequests.mock.lastCall[0]).toMatchObject(expectedFilters);
   });
 
-  it('drops the Mine filter at sign-out', async () => {
+  it('clears the Mine filter at sign-out', async () => {
     const dependencies = await renderApp('/community', { user });
     await pressControl('Mine', 'checkbox');
     dependencies.api.listRequests.mockClear();
@@ -56,9 +48,9 @@ describe('the feed', () => {
   });
 
   it('is replaced by a message offline', async () => {
-    const { services } = await renderApp('/community');
+    const dependencies = await renderApp('/community');
 
-    await setIsOnline(services, false);
+    await setIsOnline(dependencies, false);
 
     expect(screen.getByText(/Community needs a connection/)).toBeVisible();
     expect(screen.queryByText('CSC 201 · 2022/2023')).toBeNull();
@@ -96,7 +88,7 @@ describe('the request form', () => {
   });
 
   it('shows the limit when the server rejects a sixth open request', async () => {
-    const createRequest = rejectWith('too_many_open_requests', 409);
+    const createRequest = rejectWithCode('too_many_open_requests', 409);
     const { api } = await renderApp(FORM_URL, { user, api: { createRequest } });
     api.listRequests.mockResolvedValue(buildRequestPage([], { openRequestCount: 5 }));
 
@@ -111,11 +103,11 @@ describe.each([
   [THREAD_URL, 'Reply'],
 ])('the text field at %s', (url, label) => {
   it('keeps its text through a loss of connection', async () => {
-    const { services } = await renderApp(url, { user });
+    const dependencies = await renderApp(url, { user });
     await enterText(label, 'Photos are fine');
 
-    await setIsOnline(services, false);
-    await setIsOnline(services, true);
+    await setIsOnline(dependencies, false);
+    await setIsOnline(dependencies, true);
 
     expect(await screen.findByLabelText(label)).toHaveDisplayValue('Photos are fine');
   });
@@ -134,10 +126,7 @@ describe('a thread', () => {
   });
 
   it('clears the field after a reply is sent', async () => {
-    await renderThread();
-    await enterText('Reply', 'I have it');
-
-    await pressControl('Send reply');
+    await submitReply();
 
     expect(screen.getByLabelText('Reply')).toHaveDisplayValue('');
   });
@@ -155,14 +144,16 @@ describe('a thread', () => {
     expect(await screen.findByText('I have it')).toBeVisible();
   });
 
-  it('keeps a reply that fails, and shows why', async () => {
-    await renderThread({ api: { createReply: rejectWith('timeout') } });
-    await enterText('Reply', 'I have it');
+  it('keeps the text of a reply that fails', async () => {
+    await submitReply({ createReply: rejectWithCode('timeout') });
 
-    await pressControl('Send reply');
+    expect(screen.getByLabelText('Reply')).toHaveDisplayValue('I have it');
+  });
+
+  it('shows the error of a reply that fails', async () => {
+    await submitReply({ createReply: rejectWithCode('timeout') });
 
     expect(screen.getByRole('alert', { name: /too slow/ })).toBeVisible();
-    expect(screen.getByLabelText('Reply')).toHaveDisplayValue('I have it');
   });
 
   it('has no reply field once closed', async () => {
@@ -213,81 +204,5 @@ describe('a thread', () => {
     await screen.findByText('Replies');
 
     expect(api.markThreadSeen.mock.calls).toEqual([['request-1']]);
-  });
-});
-
-describe('reports and blocks', () => {
-  it.each([
-    ['request', 'request-1', /Ifeanyi Eze's request/, 'Report this request'],
-    ['reply', 'reply-1', /Tunde Bakare's reply/, 'Report this reply'],
-    ['solution', 'solution-1', /Halima Yusuf's solution/, 'Report this solution'],
-    ['user', 'user-2', /Tunde Bakare's reply/, 'Report this student'],
-  ])('reports a %s', async (targetType, targetId, menuName, actionName) => {
-    const { api } = await renderThread({ request: { solutions: [buildSolution()] } });
-    await pressControl(menuName);
-    await pressControl(actionName);
-
-    await enterText('Details', ' It asks for money. ');
-    await pressControl('Send report');
-
-    const reason = 'It asks for money.';
-    expect(api.createReport).toHaveBeenCalledWith({ targetType, targetId, reason });
-  });
-
-  it('confirms the report of a material', async () => {
-    await renderApp('/materials/material-1', { user });
-    await pressControl('Report');
-
-    await pressControl('Shared without permission', 'radio');
-    await pressControl('Send report');
-
-    expect(screen.getByText('Report sent')).toBeOnTheScreen();
-  });
-
-  it('requires details when no common reason applies', async () => {
-    await renderApp('/materials/material-1', { user });
-    await pressControl('Report');
-
-    await pressControl('Something else', 'radio');
-    await pressControl('Send report');
-
-    expect(screen.getByText('Choose a reason, or write your own.')).toBeOnTheScreen();
-  });
-
-  it('keeps the details of a report that is closed unsent', async () => {
-    await renderApp('/materials/material-1', { user });
-    await pressControl('Report');
-    await enterText('Details', 'Page 3 is upside down.');
-
-    await pressControl('Close');
-    await pressControl('Report');
-
-    expect(screen.getByLabelText('Details')).toHaveDisplayValue('Page 3 is upside down.');
-  });
-
-  it("hides a blocked student's reply", async () => {
-    const { api } = await renderThread();
-    await pressControl(/Tunde Bakare's reply/);
-    await pressControl('Block this student');
-    api.listReplies.mockResolvedValue(buildPage([]));
-
-    await pressControl('Block');
-
-    expect(api.blockUser).toHaveBeenCalledWith('user-2');
-    expect(await screen.findByText('Nobody has replied yet.')).toBeVisible();
-  });
-
-  it('unblocks a student', async () => {
-    const blocks = ['Tunde Bakare', 'Seyi Ojo'].map((displayName, index) => ({
-      userId: `blocked-${index}`,
-      displayName,
-      createdAt: '2027-01-05T09:00:00Z',
-    }));
-    const listBlocks = async () => buildPage(blocks);
-    const { api } = await renderApp('/profile/blocked', { user, api: { listBlocks } });
-
-    await pressControl('Unblock Tunde Bakare');
-
-    expect(api.unblockUser).toHaveBeenCalledWith('blocked-0');
   });
 });

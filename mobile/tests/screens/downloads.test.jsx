@@ -5,7 +5,7 @@ import { createFakeFiles } from '../../../dev/fakes/files';
 import { buildCourse, buildMaterial, buildUsage } from '../../../dev/fakes/fixtures';
 import { downloadDocument, downloadDocuments } from '../../src/operations/downloads';
 import { saveDocument } from '../../src/operations/savedDocuments';
-import { rejectWith } from '../support/dependencies';
+import { rejectWithCode } from '../support/dependencies';
 import { launchWithResponses, listDocumentPaths, MATERIAL, SOLUTION } from '../support/documents';
 import { pressControl, renderApp } from '../support/renderApp';
 
@@ -16,14 +16,23 @@ function launchWithStalledTransfer() {
 }
 
 describe("a material's download tile", () => {
-  it('shows progress until it is cancelled', async () => {
+  async function startStalledDownload() {
     await renderApp('/materials/material-1', { dependencies: await launchWithStalledTransfer() });
     await pressControl('Download');
+  }
+
+  it('shows the progress', async () => {
+    await startStalledDownload();
+
     expect(screen.getByText('25% of 2 KB')).toBeVisible();
+  });
+
+  it('returns to its initial state when cancelled', async () => {
+    await startStalledDownload();
 
     await pressControl('Cancel download');
 
-    expect(screen.queryByRole('progressbar')).toBeNull();
+    expect(screen.queryByText(/% of/)).toBeNull();
     expect(screen.getByRole('button', { name: 'Download' })).toBeVisible();
   });
 
@@ -39,7 +48,7 @@ describe("a material's download tile", () => {
 
   it('offers the subscription at the daily limit', async () => {
     await renderApp('/materials/material-1', {
-      api: { recordDownload: rejectWith('download_limit_reached', 429) },
+      api: { recordDownload: rejectWithCode('download_limit_reached', 429) },
     });
 
     await pressControl('Download');
@@ -49,14 +58,22 @@ describe("a material's download tile", () => {
   });
 });
 
-describe("a course's past questions", () => {
+describe("a course's download button", () => {
   const materials = [
     ...['material-1', 'material-2', 'material-3'].map((id) => buildMaterial({ id })),
     buildMaterial({ id: 'note-1', type: 'note' }),
   ];
   const api = { getCourse: async () => buildCourse({ materials, solutions: [] }) };
 
-  it('states the count and size of those not on the device', async () => {
+  async function downloadUntilLimit() {
+    const dependencies = await renderApp('/courses/course-1', {
+      api: { ...api, recordDownload: rejectWithCode('download_limit_reached', 429) },
+    });
+    dependencies.api.recordDownload.mockResolvedValueOnce(buildUsage());
+    await pressControl(/^Download 3/);
+  }
+
+  it('states the count and size of the remaining past questions', async () => {
     const dependencies = await launchWithResponses([], { api });
     await downloadDocument(dependencies, MATERIAL);
 
@@ -65,7 +82,7 @@ describe("a course's past questions", () => {
     expect(screen.getByRole('button', { name: 'Download 2 past questions · 4 KB' })).toBeVisible();
   });
 
-  it('downloads them all', async () => {
+  it('downloads every past question', async () => {
     await renderApp('/courses/course-1', { api });
 
     await pressControl(/^Download 3/);
@@ -73,14 +90,15 @@ describe("a course's past questions", () => {
     expect(screen.getAllByText('Downloaded')).toHaveLength(3);
   });
 
-  it('stops at the daily limit and keeps what arrived', async () => {
-    const dependencies = await renderApp('/courses/course-1', {
-      api: { ...api, recordDownload: rejectWith('download_limit_reached', 429) },
-    });
-    dependencies.api.recordDownload.mockResolvedValueOnce(buildUsage());
+  it('shows the limit prompt at the daily limit', async () => {
+    await downloadUntilLimit();
 
-    await pressControl(/^Download 3/);
     expect(screen.getByText(LIMIT_TITLE)).toBeOnTheScreen();
+  });
+
+  it('keeps the downloads that finished before the daily limit', async () => {
+    await downloadUntilLimit();
+
     await pressControl('Not now');
 
     expect(screen.getByRole('button', { name: /^Download 2/ })).toBeVisible();
@@ -143,7 +161,7 @@ describe('Library > Bookmarks', () => {
     expect(screen.getByText('PDF page 3')).toBeVisible();
   });
 
-  it('drops a material with its last bookmark', async () => {
+  it('removes a material with its last bookmark', async () => {
     await renderBookmarks([3]);
 
     await pressControl('Edit bookmark on page 3');

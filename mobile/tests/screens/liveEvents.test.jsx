@@ -4,11 +4,11 @@ import { act, screen } from 'expo-router/testing-library';
 import { buildReply } from '../../../dev/fakes/api/community';
 import { buildPage, buildUser } from '../../../dev/fakes/fixtures';
 import { signOut } from '../../src/operations/session';
-import { rejectWith } from '../support/dependencies';
+import { rejectWithCode } from '../support/dependencies';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { THREAD_URL } from '../support/renderThread';
 
 const user = buildUser();
-const THREAD_URL = '/requests/request-1';
 
 async function emitEvent(socket, event) {
   socket.emitMessage(event);
@@ -42,7 +42,7 @@ describe('the connection', () => {
     expect(socket.sentMessages).toEqual([{ token: null, requestId: 'request-1' }]);
   });
 
-  it('carries the token in a message instead of the URL', async () => {
+  it('sends the token in a message instead of the URL', async () => {
     const { socket } = await renderConnectedApp('/community', { user });
 
     expect(socket.url).toBe('https://api.pastwise.example/events');
@@ -108,7 +108,7 @@ describe('an open thread', () => {
 
   it('disappears when the request is taken down', async () => {
     const { api, socket } = await renderConnectedApp(THREAD_URL);
-    api.getRequest.mockImplementation(rejectWith('request_not_found', 404));
+    api.getRequest.mockImplementation(rejectWithCode('request_not_found', 404));
 
     await emitEvent(socket, threadChangedEvent);
 
@@ -116,7 +116,7 @@ describe('an open thread', () => {
   });
 });
 
-describe('the unread badges', () => {
+describe('an unread badge', () => {
   it('counts a thread with a new reply on the Community tab', async () => {
     const { api, socket } = await renderConnectedApp('/', { user });
     api.getUnreadCounts.mockResolvedValue({ requestCount: 1, uploadCount: 0 });

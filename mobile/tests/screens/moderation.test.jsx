@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { buildReply, buildReport } from '../../../dev/fakes/api/community';
 import {
@@ -7,8 +7,14 @@ import {
   buildPendingUploadItem,
 } from '../../../dev/fakes/api/moderation';
 import { buildAnswerKey, buildMaterial, buildPage, buildUser } from '../../../dev/fakes/fixtures';
-import { rejectWith } from '../support/dependencies';
-import { enterText, pressControl, renderApp, selectOption } from '../support/renderApp';
+import { rejectWithCode } from '../support/dependencies';
+import {
+  enterText,
+  pressControl,
+  renderApp,
+  selectOption,
+  setIsOnline,
+} from '../support/renderApp';
 
 const ALREADY_DECIDED_TEXT = 'Another moderator already decided this.';
 
@@ -98,7 +104,7 @@ describe('reviewing a submission', () => {
   });
 
   it('says when another moderator decided first', async () => {
-    await renderReview(undefined, { approveSubmission: rejectWith('already_decided', 409) });
+    await renderReview(undefined, { approveSubmission: rejectWithCode('already_decided', 409) });
 
     await pressControl('Approve');
 
@@ -107,9 +113,9 @@ describe('reviewing a submission', () => {
   });
 
   it('disables the decisions offline', async () => {
-    const { services } = await renderReview();
+    const dependencies = await renderReview();
 
-    await act(async () => services.network.setIsOnline(false));
+    await setIsOnline(dependencies, false);
 
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   });
@@ -213,7 +219,7 @@ describe('a published material', () => {
   it('leads to the answer key form', async () => {
     await renderAsModerator('/materials/material-1');
 
-    await pressControl('Attach an answer key');
+    await pressControl('Attach an official key');
 
     expect(screen).toHavePathnameWithParams('/answer-keys/new?materialId=material-1');
   });
@@ -230,7 +236,7 @@ describe('a published material', () => {
   });
 
   it('says when another moderator took it down first', async () => {
-    const takeDownItem = rejectWith('already_decided', 409);
+    const takeDownItem = rejectWithCode('already_decided', 409);
     await renderAsModerator('/materials/material-1', { takeDownItem });
 
     await submitTakedown('Take down this material', 'Take down material');

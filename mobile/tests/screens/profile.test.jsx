@@ -1,8 +1,11 @@
 import { screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
-import { buildUser } from '../../../dev/fakes/fixtures';
-import { rejectWith } from '../support/dependencies';
+import { buildKeyEntitlement, buildSubscription } from '../../../dev/fakes/api/billing';
+import { buildAnswerKey, buildMaterial, buildUser } from '../../../dev/fakes/fixtures';
+import { rejectWithCode } from '../support/dependencies';
 import { enterText, pressControl, renderApp, selectOption } from '../support/renderApp';
+import { renderWithBilling } from '../support/renderWithBilling';
 
 const user = buildUser();
 
@@ -37,7 +40,7 @@ describe('Profile', () => {
   });
 
   it('stays signed in when the server is unreachable', async () => {
-    await renderApp('/profile', { user, api: { getProfile: rejectWith('network_error') } });
+    await renderApp('/profile', { user, api: { getProfile: rejectWithCode('network_error') } });
 
     expect(screen.getByText('amaka@example.com')).toBeVisible();
   });
@@ -81,11 +84,51 @@ describe('Profile', () => {
   });
 });
 
+describe('the purchases section', () => {
+  it('links to the store that sold the subscription', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await renderWithBilling('/profile', {
+      entitlements: [buildSubscription({ store: 'app_store' })],
+    });
+
+    await pressControl(/Manage subscription/);
+
+    expect(openUrl).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
+  });
+
+  it('opens any of many owned keys', async () => {
+    const entitlements = [2020, 2021, 2022, 2023].map((year) => {
+      const material = buildMaterial({ sessionYear: `${year}/${year + 1}` });
+      return buildKeyEntitlement({ answerKey: buildAnswerKey({ id: `key-${year}`, material }) });
+    });
+    await renderWithBilling('/profile', { entitlements });
+
+    await pressControl('See all');
+    await pressControl(/Official key · 2023\/2024/);
+
+    expect(screen).toHavePathname('/reader/key/key-2023');
+  });
+
+  it('says when a restore finds nothing', async () => {
+    await renderWithBilling('/profile');
+
+    await pressControl(/Restore purchases/);
+
+    expect(screen.getByText(/We found no purchases/)).toBeVisible();
+  });
+});
+
 describe('account deletion', () => {
   it('is disabled until the student confirms', async () => {
     await renderApp('/profile/delete-account', { user });
 
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
+  it('warns that the store keeps billing', async () => {
+    await renderWithBilling('/profile/delete-account', { entitlements: [buildSubscription()] });
+
+    expect(screen.getByRole('alert', { name: /Google Play keeps billing you/ })).toBeVisible();
   });
 
   it('returns to Welcome', async () => {

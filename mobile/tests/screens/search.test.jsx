@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildCourse, buildMaterial, buildPage, buildUser } from '../../../dev/fakes/fixtures';
 import { createFakeNetwork } from '../../../dev/fakes/network';
-import { rejectWith, stayPending } from '../support/dependencies';
+import { rejectWithCode, stallCall } from '../support/dependencies';
 import {
   advanceTime,
   enterText,
@@ -32,7 +32,7 @@ describe('Search', () => {
   });
 
   it('shows matching downloads before the server answers', async () => {
-    await renderWithDownload('/search', { api: { listMaterials: stayPending } });
+    await renderWithDownload('/search', { api: { listMaterials: stallCall } });
 
     await enterText('Search materials', 'heaps');
 
@@ -49,14 +49,16 @@ describe('Search', () => {
     expect(api.listMaterials).not.toHaveBeenCalled();
   });
 
-  it('shows the offline banner when a phone that looks online gets no answer', async () => {
-    await renderApp('/search', { api: { listMaterials: rejectWith('timeout') } });
+  it('shows the offline banner after a timeout on a connected phone', async () => {
+    await renderApp('/search', { api: { listMaterials: rejectWithCode('timeout') } });
 
     expect(screen.getByRole('alert', { name: OFFLINE_BANNER })).toBeVisible();
   });
 
   it('loads the results on a retry', async () => {
-    const { api } = await renderApp('/search', { api: { listMaterials: rejectWith('timeout') } });
+    const { api } = await renderApp('/search', {
+      api: { listMaterials: rejectWithCode('timeout') },
+    });
     api.listMaterials.mockResolvedValue(buildPage([buildMaterial()]));
 
     await pressControl('Try again');
@@ -82,14 +84,14 @@ describe('Search', () => {
   });
 
   it('offers a retry in the faculty filter when the faculties did not load', async () => {
-    await renderApp('/search', { api: { listFaculties: rejectWith('timeout') } });
+    await renderApp('/search', { api: { listFaculties: rejectWithCode('timeout') } });
 
     await pressControl('Faculty');
 
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  it('leads with the course that the query names', async () => {
+  it('opens the course that the query names', async () => {
     const page = buildPage([buildMaterial()], { matchedCourse: buildCourse() });
     await renderApp('/search', { api: { listMaterials: async () => page } });
 

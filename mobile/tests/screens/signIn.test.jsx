@@ -2,8 +2,9 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { buildUser } from '../../../dev/fakes/fixtures';
 import { expireSession } from '../../src/operations/session';
-import { rejectWith } from '../support/dependencies';
+import { rejectWithCode } from '../support/dependencies';
 import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
+import { completeSignIn, requestCode } from '../support/signIn';
 
 const NEW_USER_API = {
   verifySignInCode: async () => ({ token: 'token-1', user: buildNewUser() }),
@@ -12,16 +13,6 @@ const NEW_USER_API = {
 
 function buildNewUser() {
   return buildUser({ displayName: null, hasAcceptedTerms: false });
-}
-
-async function requestCode() {
-  await enterText('Email address', 'amaka@example.com');
-  await pressControl('Send code');
-}
-
-async function completeSignIn(code = '123456') {
-  await requestCode();
-  await enterText('6-digit code', code);
 }
 
 describe('sign-in', () => {
@@ -43,7 +34,7 @@ describe('sign-in', () => {
     expect(screen).toHavePathname('/solutions/new');
   });
 
-  it('drops the interrupted action when it is closed', async () => {
+  it('discards the interrupted action when it is closed', async () => {
     await renderApp('/materials/material-1');
 
     await pressControl(/No student solutions yet/);
@@ -61,7 +52,7 @@ describe('sign-in', () => {
   });
 
   it('shows an inline error for a wrong code', async () => {
-    await renderApp('/sign-in', { api: { verifySignInCode: rejectWith('invalid_code', 422) } });
+    await renderApp('/sign-in', { api: { verifySignInCode: rejectWithCode('invalid_code', 422) } });
 
     await completeSignIn();
 
@@ -69,7 +60,7 @@ describe('sign-in', () => {
   });
 
   it('shows a retry message when the server is unreachable', async () => {
-    await renderApp('/sign-in', { api: { requestSignInCode: rejectWith('network_error') } });
+    await renderApp('/sign-in', { api: { requestSignInCode: rejectWithCode('network_error') } });
 
     await requestCode();
 
@@ -113,7 +104,7 @@ describe('a new user', () => {
     expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('');
   });
 
-  it('cannot finish without ticking the terms', async () => {
+  it('cannot finish without accepting the terms', async () => {
     const { api } = await renderApp('/sign-in', { api: NEW_USER_API });
     await completeSignIn();
 

@@ -59,7 +59,7 @@ describe('RichTextEditor', () => {
     expect(getInput()).toHaveProp('defaultValue', '<html><p>a</p></html>');
   });
 
-  it('disables the normalizer that admits the images of a pasted web page', () => {
+  it('disables the normalizer that keeps the images of a pasted web page', () => {
     renderEditor('');
 
     expect(getInput()).toHaveProp('useHtmlNormalizer', false);

@@ -14,7 +14,7 @@ function createNetworkWithState(initialState) {
 }
 
 describe('the network adapter', () => {
-  it('is online until the phone answers', () => {
+  it('is online until the first state arrives', () => {
     const { network } = createNetworkWithState({ isConnected: false });
 
     expect(network.getIsOnline()).toBe(true);

@@ -33,7 +33,7 @@ describe('collection names', () => {
     ['a blank name', '  ', 'empty_collection_name'],
     ['41 characters', 'a'.repeat(41), 'collection_name_too_long'],
     ['a name that differs only in case', ' FINAL exams', 'duplicate_collection_name'],
-  ])('refuses %s', (_description, name, code) => {
+  ])('rejects %s', (_description, name, code) => {
     expect(() => actions.addCollection('tests', name)).toThrow(expect.objectContaining({ code }));
   });
 
@@ -49,7 +49,7 @@ describe('collection names', () => {
     expect(listNames()).toEqual(['Final Exams']);
   });
 
-  it("refuses a rename to another collection's name", () => {
+  it("rejects a rename to another collection's name", () => {
     actions.addCollection('tests', 'Tests');
 
     expect(() => actions.renameCollection('tests', 'final exams')).toThrow('must be unique');

@@ -1,6 +1,6 @@
 import { eraseDeviceData } from '../../src/operations/session';
-import { launchDependencies, relaunchDependencies } from '../support/dependencies';
-import { buildNote, buildNotes, failWrites, listNotes, putNotes } from '../support/notes';
+import { failWrites, launchDependencies, relaunchDependencies } from '../support/dependencies';
+import { buildNote, buildNotes, listNotes, putNotes } from '../support/notes';
 
 async function launchWithNotes(notes) {
   const dependencies = await launchDependencies();

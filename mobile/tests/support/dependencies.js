@@ -17,12 +17,12 @@ export async function launchDependencies({ api = {}, services, user } = {}) {
   }
   await launchApp(dependencies);
   if (user) {
-    await signInAs(dependencies, user);
+    await signInAsUser(dependencies, user);
   }
   return dependencies;
 }
 
-export async function signInAs(dependencies, user) {
+export async function signInAsUser(dependencies, user) {
   dependencies.api.verifySignInCode.mockResolvedValueOnce({ token: `token-${user.id}`, user });
   await signIn(dependencies, { email: user.email, code: '123456' });
 }
@@ -34,13 +34,36 @@ export async function relaunchDependencies({ services, stores }, options) {
 }
 
 /** Returns an API method that fails with `code`. Omit `status` for a connection error. */
-export function rejectWith(code, status) {
+export function rejectWithCode(code, status) {
   return async () => {
     throw new AppError(code, `test failure ${code}`, { status });
   };
 }
 
-/** An API method that never answers. */
-export function stayPending() {
+/** A replacement for any async method. Its promise never settles. */
+export function stallCall() {
   return new Promise(() => {});
+}
+
+/** Makes the next call of `mockMethod` wait, and returns the function that resolves it. */
+export function deferResponse(mockMethod) {
+  let resolveResponse;
+  mockMethod.mockReturnValueOnce(
+    new Promise((resolve) => {
+      resolveResponse = resolve;
+    }),
+  );
+  return resolveResponse;
+}
+
+/** Makes every write fail as on a full disk. `mockRestore()` on the result ends that. */
+export function failWrites({ services }) {
+  return jest.spyOn(services.files, 'writeText').mockRejectedValue(new Error('ENOSPC'));
+}
+
+/** Makes every read of the files of `storeName` fail. */
+export function failStoreReads({ services: { files } }, storeName) {
+  const { readText } = files;
+  files.readText = (path) =>
+    path.includes(storeName) ? Promise.reject(new Error('EIO')) : readText(path);
 }

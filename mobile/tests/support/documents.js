@@ -1,6 +1,7 @@
 import { launchDependencies } from './dependencies';
 import { createFakeFetch } from '../../../dev/fakes/fetch';
 import { buildAnswerKey, buildMaterial, buildSolution } from '../../../dev/fakes/fixtures';
+import { openDocument } from '../../src/operations/openDocument';
 
 export const MATERIAL = { ...buildMaterial(), kind: 'material' };
 export const SOLUTION = { ...buildSolution(), kind: 'solution' };
@@ -26,4 +27,16 @@ export function listDocumentPaths({ services }) {
 export async function runToCompletion(promise) {
   await Promise.allSettled([promise, jest.advanceTimersByTimeAsync(120_000)]);
   return promise;
+}
+
+export function startOpen(dependencies, document, options) {
+  return openDocument(dependencies, document, { page: 1, onPreview: () => {}, ...options });
+}
+
+/** Opens and closes `document`, and resolves with the URI of its PDF. */
+export async function readDocument(dependencies, document, options) {
+  const { filePromise, closeDocument } = startOpen(dependencies, document, options);
+  const { uri } = await filePromise;
+  await closeDocument();
+  return uri;
 }

@@ -9,14 +9,3 @@ export function respondWithEntitlements(items, result) {
 export function getKeyAccess({ stores }, keyId = 'key-1') {
   return selectKeyAccess(stores.entitlements.getState(), keyId);
 }
-
-/** Makes the next call of `mockMethod` wait, and returns the function that resolves it. */
-export function deferResponse(mockMethod) {
-  let resolveResponse;
-  mockMethod.mockReturnValueOnce(
-    new Promise((resolve) => {
-      resolveResponse = resolve;
-    }),
-  );
-  return resolveResponse;
-}

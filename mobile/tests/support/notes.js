@@ -22,8 +22,3 @@ export function putNotes({ stores }, notes) {
 export function listNotes({ stores }) {
   return Object.values(stores.notes.getState().notesById);
 }
-
-/** Makes every write fail as on a full disk. `mockRestore()` on the result ends that. */
-export function failWrites({ services }) {
-  return jest.spyOn(services.files, 'writeText').mockRejectedValue(new Error('ENOSPC'));
-}

@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
-import { launchDependencies } from './dependencies';
+import { launchDependencies, relaunchDependencies } from './dependencies';
 import { AppProviders } from '../../src/AppProviders';
 
 /** Advances the fake clock, and renders what that causes. */
@@ -21,6 +22,22 @@ export async function renderApp(initialUrl, { hasSeenWelcome = true, ...options 
   });
   await advanceTime();
   return dependencies;
+}
+
+/** Unmounts the app, and renders a new launch on the same device with the `api` overrides. */
+export async function relaunchApp(dependencies, initialUrl, api) {
+  screen.unmount();
+  return renderApp(initialUrl, { dependencies: await relaunchDependencies(dependencies, { api }) });
+}
+
+export async function setIsOnline({ services }, isOnline) {
+  await act(async () => services.network.setIsOnline(isOnline));
+  await advanceTime();
+}
+
+export async function emitAppState(appState) {
+  const calls = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  await act(async () => calls.forEach(([, listener]) => listener(appState)));
 }
 
 export async function pressControl(name, role = 'button') {

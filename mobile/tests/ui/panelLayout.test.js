@@ -26,7 +26,7 @@ describe('getPanelLayout', () => {
     expect(getLayout({ x: 320, y: 100, width: 60 })).toMatchObject({ left: 98, width: 280 });
   });
 
-  it('stays clear of a navigation bar at the side', () => {
+  it('does not overlap a navigation bar at the side', () => {
     expect(getLayout({ x: 270, y: 100, width: 60 }, { right: 48 })).toMatchObject({ left: 50 });
   });
 });

@@ -4,7 +4,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useFocusedInputScroll } from '../../src/ui/useFocusedInputScroll';
 
-/** Resizes a scroll view whose focused input spans 400 to 500, and lists the offsets it takes. */
+/** Resizes a scroll view whose focused input spans 400 to 500, and lists its scroll offsets. */
 function resizeScrollView({ viewportHeight, scrollOffset = 0, isKeyboardVisible = true }) {
   const input = { measureLayout: (_, onSuccess) => onSuccess(0, 400, 300, 100) };
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input);

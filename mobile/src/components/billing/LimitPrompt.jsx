@@ -18,7 +18,7 @@ function openPaywall() {
   router.navigate(getPaywallHref('subscription'));
 }
 
-/** Replaces a material that the daily limit refused. */
+/** Replaces a material after `open_limit_reached`. */
 export function OpenLimitPrompt({ isCompact, onQuotaReset }) {
   const { openLimit, resetsAt } = useUsage().data ?? {};
   const initialResetsAtRef = useRef(null);

@@ -18,14 +18,14 @@ function describeResult({ grantedCount, processingCount, error }) {
   return { tone: error ? 'error' : tone, text: sentences.join(' ') };
 }
 
-/** `restore` signs a guest in first. `message` is the props of an `InlineMessage`, or null. */
+/** `startRestore` signs a guest in first. `message` is the props of an `InlineMessage`, or null. */
 export function useRestorePurchases() {
   const requireAccount = useRequireAccount();
   const isOnline = useIsOnline();
   const { data, error, isPending, mutate } = useOperation(restorePurchases);
   const result = error ? { error } : data;
   return {
-    restore: () => requireAccount(mutate),
+    startRestore: () => requireAccount(mutate),
     isBusy: isPending,
     isDisabled: isPending || !isOnline,
     message: result ? describeResult(result) : null,

@@ -5,7 +5,7 @@ import { getErrorText } from '../../lib/errorText';
 import { syncEntitlements } from '../../operations/entitlements';
 import { useOperation } from '../../queries/useOperation';
 
-/** Returns the `{message, errorText, buttonProps}` that lead to an answer from the server. */
+/** Returns the `{message, errorText, buttonProps}` of a prompt to verify the entitlements. */
 export function useSubscriptionCheck(onChecked) {
   const sync = useOperation(syncEntitlements, { onSuccess: () => onChecked?.() });
   if (useCurrentUser() === null) {

@@ -12,7 +12,8 @@ export const ACCOUNT_ERROR_TEXT = {
   invalid_token: 'Sign in again to continue.',
   sign_in_required: 'Sign in to continue.',
   profile_incomplete: 'Choose a name and accept the terms first.',
-  account_suspended: "This account can't post at the moment. Contact support from your profile.",
+  account_suspended:
+    "This account is suspended, so it can't post. Contact support from your profile.",
   moderator_required: 'Only moderators can do this.',
   open_limit_reached: "You've used today's free reads. More at midnight.",
   download_limit_reached: "You've used today's free downloads. More at midnight.",

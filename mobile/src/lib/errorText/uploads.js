@@ -1,7 +1,7 @@
 import { MAX_PHOTO_COUNT } from '../uploads';
 
 const TOO_LARGE_TEXT =
-  'That is over the 25 MB limit. Choose a smaller PDF, or take photos of the pages instead.';
+  "That's over the 25 MB limit. Choose a smaller PDF, or take photos of the pages instead.";
 const INTERRUPTED_TEXT = 'The connection dropped before everything arrived. Try again.';
 const STORAGE_TEXT = "Pastwise can't store files right now. Try again later.";
 
@@ -25,11 +25,11 @@ export const UPLOAD_ERROR_TEXT = {
   pdf_password_required:
     'That PDF needs a password. Save a copy without one, or take photos of the pages.',
   office_document_not_supported:
-    'That is a Word or Office file. Save it as a PDF, then choose the PDF.',
+    "That's a Word or Office file. Save it as a PDF, then choose the PDF.",
   heic_not_supported: 'That file is a photo, not a PDF. Remove it and pick it from your gallery.',
   unsupported_file_type: "That file isn't a PDF or a photo. Choose a PDF, or take photos.",
   mixed_files: 'Send either one PDF or photos, not both together.',
-  duplicate_file: 'Already in the catalogue. If you sent this file before, it is in My uploads.',
+  duplicate_file: "Already in the catalogue. If you sent this file before, it's in My uploads.",
   file_taken_down: "Moderators took this file down, so it can't be sent again.",
   upload_limit_reached: "You've reached the limit of 100 uploads a day. Send this one tomorrow.",
   invalid_session_year: 'Choose the session from the list.',

@@ -123,8 +123,8 @@ function CollectionDetail({ collection }) {
   const dependencies = useDependencies();
   const summary = useCollectionSummary(collection);
   const { getActions, sheet } = useCollectionActions({ onDeleted: openCollectionsTab });
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
   return (
     <Screen>
       <TopBar
@@ -134,20 +134,20 @@ function CollectionDetail({ collection }) {
           <IconButton
             icon={EllipsisVertical}
             label="Collection options"
-            onPress={() => setOpenSheet('menu')}
+            onPress={() => setSheetName('menu')}
           />
         }
       />
       <SaveErrorBanner storeName="collections" />
-      <CollectionItems collection={collection} onAdd={() => setOpenSheet('picker')} />
-      {openSheet === 'menu' && (
+      <CollectionItems collection={collection} onAdd={() => setSheetName('picker')} />
+      {sheetName === 'menu' && (
         <ActionSheet
           title={collection.name}
           actions={getActions(collection)}
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'picker' && (
+      {sheetName === 'picker' && (
         <DocumentPickerSheet
           title="Add a material"
           kinds={DOCUMENT_KINDS}

@@ -6,16 +6,16 @@ import { useCloseRequest, useFulfilRequest } from '../../queries/requests';
 import { Button, Column, ConfirmSheet, InlineMessage, Text } from '../../ui';
 
 function CloseRequestSheet({ requestId, onClose }) {
-  const closure = useCloseRequest();
+  const closeMutation = useCloseRequest();
   return (
     <ConfirmSheet
       title="Close this request?"
       message="Everyone can still read it, but nobody can reply. It can't be reopened."
       confirmLabel="Yes, close it"
       confirmVariant="primary"
-      isBusy={closure.isPending}
-      errorText={getErrorText(closure.error)}
-      onConfirm={() => closure.mutate(requestId, { onSuccess: onClose })}
+      isBusy={closeMutation.isPending}
+      errorText={getErrorText(closeMutation.error)}
+      onConfirm={() => closeMutation.mutate(requestId, { onSuccess: onClose })}
       onClose={onClose}
     />
   );
@@ -24,15 +24,15 @@ function CloseRequestSheet({ requestId, onClose }) {
 /** What the author can do with a request that is not closed. */
 export function AuthorActions({ request: { id, state, canFulfil } }) {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const fulfilment = useFulfilRequest();
+  const fulfilMutation = useFulfilRequest();
   return (
     <Column gap="sm">
       {canFulfil && (
         <Button
           label="Mark as fulfilled"
           icon={CircleCheck}
-          isBusy={fulfilment.isPending}
-          onPress={() => fulfilment.mutate(id)}
+          isBusy={fulfilMutation.isPending}
+          onPress={() => fulfilMutation.mutate(id)}
         />
       )}
       {state === 'open' && !canFulfil && (
@@ -41,7 +41,7 @@ export function AuthorActions({ request: { id, state, canFulfil } }) {
           days.
         </Text>
       )}
-      <InlineMessage text={getErrorText(fulfilment.error)} />
+      <InlineMessage text={getErrorText(fulfilMutation.error)} />
       <Button
         label="Close request"
         variant="outlined"

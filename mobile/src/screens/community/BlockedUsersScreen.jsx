@@ -8,7 +8,7 @@ import { Button, EmptyState, openTab, Screen, TopBar } from '../../ui';
 
 export function BlockedUsersScreen() {
   const query = useBlockedUsers();
-  const unblock = useUnblockUser();
+  const unblockMutation = useUnblockUser();
   return (
     <Screen>
       <TopBar title="Blocked students" />
@@ -16,7 +16,7 @@ export function BlockedUsersScreen() {
         <OnlineGate message="Connect to see the students you blocked.">
           <RestrictedUserList
             query={query}
-            mutation={unblock}
+            mutation={unblockMutation}
             actionLabel="Unblock"
             getSubtitle={({ createdAt }) => `Blocked ${formatDate(createdAt)}`}
             emptyState={

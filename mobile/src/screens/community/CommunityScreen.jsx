@@ -8,7 +8,7 @@ import { RequestCard, RequestCardsSkeleton } from './RequestCard';
 import { OnlineGate } from '../../components/Gates';
 import { PagedList } from '../../components/PagedList';
 import { TabHeader } from '../../components/TabHeader';
-import { usePushWithAccount } from '../../components/useRequireAccount';
+import { useNavigateWithAccount } from '../../components/useRequireAccount';
 import { useCurrentUser } from '../../context';
 import { formatOpenRequestCount } from '../../lib/requests';
 import { buildHref } from '../../lib/routes';
@@ -44,10 +44,10 @@ export function CommunityScreen() {
     ? selectedFilters
     : { ...selectedFilters, isMine: false, isUnread: false };
   const query = useRequestFeed(filters);
-  const pushWithAccount = usePushWithAccount();
+  const navigateWithAccount = useNavigateWithAccount();
 
   function openRequestForm() {
-    pushWithAccount(buildHref('/requests/new', { courseCode: filters.course }));
+    navigateWithAccount(buildHref('/requests/new', { courseCode: filters.course }));
   }
 
   return (

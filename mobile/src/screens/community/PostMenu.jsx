@@ -10,7 +10,7 @@ import { useBlockUser } from '../../queries/blocks';
 import { ActionSheet, ConfirmSheet } from '../../ui';
 
 function BlockSheet({ user, onBlocked, onClose }) {
-  const block = useBlockUser();
+  const blockMutation = useBlockUser();
 
   function handleSuccess() {
     onClose();
@@ -22,9 +22,9 @@ function BlockSheet({ user, onBlocked, onClose }) {
       title={`Block ${user.name}?`}
       message="You won't see their requests or replies, and they won't be told. You can unblock them from your profile."
       confirmLabel="Block"
-      isBusy={block.isPending}
-      errorText={getErrorText(block.error)}
-      onConfirm={() => block.mutate(user.id, { onSuccess: handleSuccess })}
+      isBusy={blockMutation.isPending}
+      errorText={getErrorText(blockMutation.error)}
+      onConfirm={() => blockMutation.mutate(user.id, { onSuccess: handleSuccess })}
       onClose={onClose}
     />
   );

@@ -7,7 +7,7 @@ import { formatCount, joinDetails } from '../../lib/format';
 import { buildHref } from '../../lib/routes';
 import { createStylesHook, Icon, LinkButton, ListRow } from '../../ui';
 
-function MissingSessionRow({ course, sessionYear, pushWithAccount }) {
+function MissingSessionRow({ course, sessionYear, navigateWithAccount }) {
   const styles = useStyles();
   const prefill = { courseCode: course.code, type: 'past_question', sessionYear };
   return (
@@ -24,12 +24,12 @@ function MissingSessionRow({ course, sessionYear, pushWithAccount }) {
           <LinkButton
             label="Ask"
             aria-label={`Ask for ${sessionYear}`}
-            onPress={() => pushWithAccount(buildHref('/requests/new', prefill))}
+            onPress={() => navigateWithAccount(buildHref('/requests/new', prefill))}
           />
           <LinkButton
             label="Upload"
             aria-label={`Upload ${sessionYear}`}
-            onPress={() => pushWithAccount(buildHref('/uploads/new', prefill))}
+            onPress={() => navigateWithAccount(buildHref('/uploads/new', prefill))}
           />
         </>
       }
@@ -37,13 +37,13 @@ function MissingSessionRow({ course, sessionYear, pushWithAccount }) {
   );
 }
 
-export function CourseItemRow({ course, item, pushWithAccount }) {
+export function CourseItemRow({ course, item, navigateWithAccount }) {
   if (item.kind === 'missingSession') {
     return (
       <MissingSessionRow
         course={course}
         sessionYear={item.sessionYear}
-        pushWithAccount={pushWithAccount}
+        navigateWithAccount={navigateWithAccount}
       />
     );
   }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CourseItemRow } from './CourseItemRow';
 import { DownloadPastQuestions } from './DownloadPastQuestions';
 import { QueryBoundary, SavedCopyBanner } from '../../components/QueryStates';
-import { usePushWithAccount } from '../../components/useRequireAccount';
+import { useNavigateWithAccount } from '../../components/useRequireAccount';
 import { useAppStore, useDependencies } from '../../context';
 import { listCourseRows } from '../../lib/courseSections';
 import { formatCount, joinDetails } from '../../lib/format';
@@ -52,7 +52,7 @@ function CourseSummary({ course }) {
 
 export function CourseScreen() {
   const { id } = useLocalSearchParams();
-  const pushWithAccount = usePushWithAccount();
+  const navigateWithAccount = useNavigateWithAccount();
   const query = useCourse(id);
   const course = query.data;
 
@@ -60,7 +60,7 @@ export function CourseScreen() {
     return (
       <View style={isLast && styles.lastRow}>
         <CardSegment title={sectionTitle} isFirst={isFirst} isLast={isLast}>
-          <CourseItemRow course={course} item={item} pushWithAccount={pushWithAccount} />
+          <CourseItemRow course={course} item={item} navigateWithAccount={navigateWithAccount} />
         </CardSegment>
       </View>
     );

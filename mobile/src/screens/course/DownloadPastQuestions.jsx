@@ -20,10 +20,10 @@ export function DownloadPastQuestions({ course }) {
   const pastQuestions = course.materials
     .filter(({ type, status }) => type === 'past_question' && status === 'approved')
     .map((material) => ({ ...material, kind: 'material' }));
-  const remaining = pastQuestions.filter(
+  const remainingDocuments = pastQuestions.filter(
     (document) => !(getDocumentKey(document) in downloadsByKey),
   );
-  const runningTask = remaining
+  const runningTask = remainingDocuments
     .map((document) => tasksByKey[getDocumentKey(document)])
     .find((task) => task?.error === null);
   const error = stoppedDocument && tasksByKey[getDocumentKey(stoppedDocument)]?.error;
@@ -31,7 +31,7 @@ export function DownloadPastQuestions({ course }) {
   if (pastQuestions.length === 0) {
     return null;
   }
-  if (remaining.length === 0) {
+  if (remainingDocuments.length === 0) {
     return <Banner tone="success" text="Every past question for this course is on your phone." />;
   }
   if (runningTask) {
@@ -39,7 +39,7 @@ export function DownloadPastQuestions({ course }) {
     return (
       <>
         <TransferProgress
-          label={joinDetails(document.sessionYear, `${remaining.length} to go`)}
+          label={joinDetails(document.sessionYear, `${remainingDocuments.length} to go`)}
           document={document}
         />
         <Button
@@ -54,12 +54,14 @@ export function DownloadPastQuestions({ course }) {
     <>
       <Button
         label={joinDetails(
-          `Download ${formatCount(remaining.length, 'past question')}`,
-          formatBytes(sumSizeBytes(remaining)),
+          `Download ${formatCount(remainingDocuments.length, 'past question')}`,
+          formatBytes(sumSizeBytes(remainingDocuments)),
         )}
         icon={Download}
         size="large"
-        onPress={async () => setStoppedDocument(await downloadDocuments(dependencies, remaining))}
+        onPress={async () =>
+          setStoppedDocument(await downloadDocuments(dependencies, remainingDocuments))
+        }
       />
       {isLimitError(error) ? (
         <DownloadLimitSheet

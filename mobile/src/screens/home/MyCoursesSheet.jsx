@@ -11,7 +11,7 @@ import { Button, IconButton, ListRow, Select, Sheet, Spinner } from '../../ui';
 export function MyCoursesSheet({ courses, onClose }) {
   const unpinCourse = useAppStore('pinnedCourses', (state) => state.unpinCourse);
   const courseDropdown = useCourseDropdown();
-  const pinning = useOperation(pinCourseById);
+  const pinMutation = useOperation(pinCourseById);
   return (
     <Sheet title="My courses" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <Select
@@ -19,8 +19,8 @@ export function MyCoursesSheet({ courses, onClose }) {
         label="Add a course"
         placeholder="Choose a course"
         hint="Pinned courses show on Home and open offline."
-        error={getErrorText(pinning.error)}
-        onChange={(_code, { course }) => pinning.mutate(course.id)}
+        error={getErrorText(pinMutation.error)}
+        onChange={(_code, { course }) => pinMutation.mutate(course.id)}
       />
       <View>
         {courses.map((course) => (
@@ -38,7 +38,7 @@ export function MyCoursesSheet({ courses, onClose }) {
           />
         ))}
       </View>
-      {pinning.isPending && <Spinner label="Adding the course" />}
+      {pinMutation.isPending && <Spinner label="Adding the course" />}
     </Sheet>
   );
 }

@@ -25,7 +25,7 @@ function listActions({ id, type, status, answerKey }, openTakedownSheet) {
       onPress: () => router.navigate(`/moderation/${id}/edit`),
     },
     type === 'past_question' && {
-      title: answerKey ? 'Replace the answer key' : 'Attach an answer key',
+      title: answerKey ? 'Replace the official key' : 'Attach an official key',
       icon: KeyRound,
       tone: 'officialKey',
       onPress: () => router.navigate(buildHref('/answer-keys/new', { materialId: id })),

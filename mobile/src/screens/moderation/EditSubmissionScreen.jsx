@@ -18,7 +18,7 @@ import { Button, goBack, InlineMessage, ScreenFooter, ScrollArea, TopBar } from 
 function SubmissionForm({ submissionId, defaultValues }) {
   const { control, handleSubmit, formState } = useForm({ defaultValues });
   const { dirtyFields, isDirty } = formState;
-  const update = useUpdateSubmission(submissionId);
+  const updateMutation = useUpdateSubmission(submissionId);
 
   // Sending only the changed fields keeps another moderator's corrections to the others.
   function saveChanges(values) {
@@ -26,7 +26,7 @@ function SubmissionForm({ submissionId, defaultValues }) {
       name,
       name === 'priceNaira' ? parsePriceNaira(values[name]) : values[name],
     ]);
-    update.mutate(Object.fromEntries(changes), { onSuccess: () => goBack() });
+    updateMutation.mutate(Object.fromEntries(changes), { onSuccess: () => goBack() });
   }
 
   return (
@@ -44,12 +44,12 @@ function SubmissionForm({ submissionId, defaultValues }) {
         )}
       </ScrollArea>
       <ScreenFooter>
-        <InlineMessage text={getErrorText(update.error)} />
+        <InlineMessage text={getErrorText(updateMutation.error)} />
         <Button
           label="Save"
           size="large"
           isDisabled={!isDirty}
-          isBusy={update.isPending}
+          isBusy={updateMutation.isPending}
           onPress={handleSubmit(saveChanges)}
         />
       </ScreenFooter>

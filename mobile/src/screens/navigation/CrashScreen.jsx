@@ -24,7 +24,7 @@ export function CrashScreen({ retry, children }) {
   );
 }
 
-/** Contains a render error in one screen, so that the tab bar and Back keep working. */
+/** Catches a render error in one screen, so that the tab bar and Back keep working. */
 class ScreenErrorBoundary extends Component {
   state = { hasError: false };
 

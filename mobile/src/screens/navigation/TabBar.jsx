@@ -9,7 +9,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 
-import { usePushWithAccount } from '../../components/useRequireAccount';
+import { useNavigateWithAccount } from '../../components/useRequireAccount';
 import { useUnreadCounts } from '../../queries/unread';
 import { ActionSheet, BottomBar } from '../../ui';
 
@@ -21,19 +21,19 @@ export const TABS = [
 ];
 
 function useCreateActions() {
-  const pushWithAccount = usePushWithAccount();
+  const navigateWithAccount = useNavigateWithAccount();
   return [
     {
       label: 'Upload',
       description: 'Share a past question or your notes',
       icon: Upload,
-      onPress: () => pushWithAccount('/uploads/new'),
+      onPress: () => navigateWithAccount('/uploads/new'),
     },
     {
       label: 'Ask for a material',
       description: 'Another student may have it',
       icon: Hand,
-      onPress: () => pushWithAccount('/requests/new'),
+      onPress: () => navigateWithAccount('/requests/new'),
     },
     {
       label: 'New note',

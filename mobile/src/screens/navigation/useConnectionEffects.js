@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { useDependencies, useIsOnline } from '../../context';
 import { revokeSignedOutToken } from '../../operations/session';
 
-/** Tells TanStack Query about reconnects and returns to the foreground, so stale data refetches. */
+/** Notifies TanStack Query of reconnects and returns to the foreground, so stale data refetches. */
 export function useConnectionEffects() {
   const dependencies = useDependencies();
   const isOnline = useIsOnline();

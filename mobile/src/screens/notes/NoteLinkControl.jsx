@@ -66,13 +66,13 @@ function LinkSheet({ document, page, onChange, onChangeDocument, onClose }) {
 export function NoteLinkControl({ note, onChange }) {
   const dependencies = useDependencies();
   const document = useLinkedDocument(note);
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
 
   function linkDocument(pickedDocument) {
     saveDocument(dependencies, pickedDocument);
     onChange({ documentKey: getDocumentKey(pickedDocument), page: null });
-    setOpenSheet('link');
+    setSheetName('link');
   }
 
   return (
@@ -84,7 +84,7 @@ export function NoteLinkControl({ note, onChange }) {
             icon={Pencil}
             label="Edit link"
             color="muted"
-            onPress={() => setOpenSheet('link')}
+            onPress={() => setSheetName('link')}
           />
         </>
       ) : (
@@ -94,10 +94,10 @@ export function NoteLinkControl({ note, onChange }) {
           variant="text"
           size="small"
           style={styles.addButton}
-          onPress={() => setOpenSheet('picker')}
+          onPress={() => setSheetName('picker')}
         />
       )}
-      {openSheet === 'picker' && (
+      {sheetName === 'picker' && (
         <DocumentPickerSheet
           title="Link a material"
           kinds={DOCUMENT_KINDS}
@@ -105,12 +105,12 @@ export function NoteLinkControl({ note, onChange }) {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'link' && (
+      {sheetName === 'link' && (
         <LinkSheet
           document={document}
           page={note.page}
           onChange={onChange}
-          onChangeDocument={() => setOpenSheet('picker')}
+          onChangeDocument={() => setSheetName('picker')}
           onClose={closeSheet}
         />
       )}

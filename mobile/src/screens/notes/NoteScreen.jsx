@@ -8,7 +8,6 @@ import { NoteLinkControl } from './NoteLinkControl';
 import { NoteEditor } from '../../components/library/NoteEditor';
 import { useNoteDraft } from '../../components/library/useNoteDraft';
 import { useAppStore, useDependencies } from '../../context';
-import { parseDocumentKey, parsePageNumber } from '../../lib/documents';
 import { createEmptyNote } from '../../lib/notes';
 import {
   Button,
@@ -87,20 +86,16 @@ function NoteForm({ initialNote, autoFocusField }) {
 
 export function NewNoteScreen() {
   const { services } = useDependencies();
-  const { isSticky, document, page } = useLocalSearchParams();
+  const { isSticky } = useLocalSearchParams();
   const [note] = useState(() =>
-    createEmptyNote(services.createUuid(), {
-      isSticky: isSticky === 'true',
-      documentKey: parseDocumentKey(document) ? document : null,
-      page: parsePageNumber(page),
-    }),
+    createEmptyNote(services.createUuid(), { isSticky: isSticky === 'true' }),
   );
   return <NoteForm initialNote={note} autoFocusField={note.isSticky ? 'body' : 'title'} />;
 }
 
 function SavedNote({ id }) {
   const { stores } = useDependencies();
-  // Read once: the store drops a note while its text is empty, and the editor must stay open.
+  // Read once: the store removes a note while its text is empty, and the editor must stay open.
   const [note] = useState(() =>
     Object.values(stores.notes.getState().notesById).find((savedNote) => savedNote.id === id),
   );

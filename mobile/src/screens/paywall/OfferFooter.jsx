@@ -41,7 +41,7 @@ export function OfferTerms({ option, restoration }) {
         <LinkButton
           label={restoration.isBusy ? 'Restoring…' : 'Restore purchases'}
           isDisabled={restoration.isDisabled}
-          onPress={restoration.restore}
+          onPress={restoration.startRestore}
         />
         <LinkButton label="Terms" onPress={() => router.navigate('/legal/terms')} />
         <LinkButton label="Privacy" onPress={() => router.navigate('/legal/privacy')} />

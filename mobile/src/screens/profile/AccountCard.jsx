@@ -16,7 +16,7 @@ export function AccountCard({ user }) {
             {user ? (user.displayName ?? 'Almost there') : "You're a guest"}
           </Text>
           <Text variant="small" numberOfLines={user ? 1 : undefined} ellipsizeMode="middle">
-            {user?.email ?? 'Sign in to upload, ask for materials and unlock answer keys.'}
+            {user?.email ?? 'Sign in to upload, ask for materials and unlock official keys.'}
           </Text>
         </View>
         {hasCompleteAccount && (
@@ -34,7 +34,7 @@ export function AccountCard({ user }) {
         />
       )}
       {user?.isSuspended && (
-        <Banner text="A moderator has paused posting from this account. You can still read. Contact support to appeal." />
+        <Banner text="A moderator has suspended this account. You can still read, but you can't post. Contact support to appeal." />
       )}
     </Card>
   );

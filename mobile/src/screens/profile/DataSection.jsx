@@ -61,7 +61,7 @@ export function AccountDataSection() {
         confirmation={{
           title: 'Sign out?',
           message:
-            'Your library stays on this phone: downloads, notes, bookmarks and collections. Downloaded answer keys and unsent drafts are removed.',
+            'Your library stays on this phone: downloads, notes, bookmarks and collections. Downloaded official keys and unsent drafts are removed.',
           confirmLabel: 'Sign out',
           confirmVariant: 'primary',
         }}

@@ -31,7 +31,7 @@ const DELETED_ITEMS = [
   'Everything on this phone: downloads, notes, bookmarks and collections',
 ];
 const KEPT_ITEMS = [
-  'Your approved uploads and solutions, credited to "Former student"',
+  'Your approved uploads and solutions, credited to “Former student”',
   'Your store purchases, which a new account can restore',
 ];
 

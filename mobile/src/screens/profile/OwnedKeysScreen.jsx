@@ -7,7 +7,7 @@ import { Button, EmptyState, List, openTab, Screen, TopBar } from '../../ui';
 export function OwnedKeysScreen() {
   return (
     <Screen>
-      <TopBar title="Your answer keys" />
+      <TopBar title="Your official keys" />
       <List
         items={useKeyEntitlements()}
         renderItem={(entitlement) => <OwnedKeyRow entitlement={entitlement} />}
@@ -16,7 +16,7 @@ export function OwnedKeysScreen() {
             icon={KeyRound}
             tone="officialKey"
             title="No keys yet"
-            message="Each official answer key you buy appears here."
+            message="Each official key you buy shows here."
           >
             <Button label="Find a past question" onPress={() => openTab('/search')} />
           </EmptyState>

@@ -43,7 +43,7 @@ function SubscriptionRow({ subscription }) {
 }
 
 function RestoreRow() {
-  const { restore, isBusy, isDisabled, message } = useRestorePurchases();
+  const { startRestore, isBusy, isDisabled, message } = useRestorePurchases();
   const isUnavailable = isBillingUnavailable(usePrices().error);
   const hint = useIsOnline()
     ? 'Get back what you already paid for'
@@ -55,7 +55,7 @@ function RestoreRow() {
       subtitle={isUnavailable ? 'Not available in this version' : hint}
       trailing={isBusy ? <Spinner label="Restoring" /> : null}
       isDisabled={isDisabled || isUnavailable}
-      onPress={restore}
+      onPress={startRestore}
     >
       {message && <InlineMessage {...message} />}
     </ListRow>
@@ -69,7 +69,7 @@ function OwnedKeysCard() {
   }
   return (
     <RowCard
-      title="Your answer keys"
+      title="Your official keys"
       action={
         entitlements.length > MAX_DISPLAYED_KEY_COUNT && (
           <LinkButton label="See all" onPress={() => router.navigate('/profile/keys')} />

@@ -60,7 +60,7 @@ export function PaneLoading({ document, previewUri }) {
     (state) => document?.fileKey in state.percentsByFileKey,
   );
   return (
-    <View style={[StyleSheet.absoluteFill, styles.cover]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       {previewUri ? <PagePreview uri={previewUri} /> : <PageSkeleton />}
       {isTransferring && (
         <Card style={styles.progress}>
@@ -72,7 +72,7 @@ export function PaneLoading({ document, previewUri }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  cover: { backgroundColor: colors.background },
+  overlay: { backgroundColor: colors.background },
   // The same colour as the PDF view's background, which `PageTint` recolours.
   preview: { backgroundColor: themes.light.colors.border },
   previewContent: { padding: spacing.sm, paddingBottom: 80 },

@@ -16,7 +16,7 @@ import { saveDocument } from '../../operations/savedDocuments';
 import { useBookmarks } from '../../queries/bookmarks';
 import { useMaterialAnswerKey } from '../../queries/entitlements';
 
-/** A paper pairs with its key, and a key or a solution goes under its paper. */
+/** The material is always the top pane, above its key or the open solution. */
 function useSplitReaderHref(document) {
   const answerKey = useMaterialAnswerKey(document);
   return document.materialId

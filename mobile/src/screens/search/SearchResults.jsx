@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { SearchResultRow } from './SearchResultRow';
 import { SearchResultList } from '../../components/documents/SearchResultList';
-import { usePushWithAccount } from '../../components/useRequireAccount';
+import { useNavigateWithAccount } from '../../components/useRequireAccount';
 import { formatCount, joinDetails } from '../../lib/format';
 import { buildHref } from '../../lib/routes';
 import { useMaterialSearch } from '../../queries/materialSearch';
@@ -54,7 +54,7 @@ function CourseResult({ course }) {
 
 export function SearchResults({ text, filters, onClearFilters }) {
   const listRef = useRef(null);
-  const pushWithAccount = usePushWithAccount();
+  const navigateWithAccount = useNavigateWithAccount();
   const search = useMaterialSearch(text, filters);
   const matchedCourse = search.status === 'loaded' ? search.query.data.matchedCourse : null;
   const hasFilters = Object.values(filters).some(Boolean);
@@ -66,7 +66,7 @@ export function SearchResults({ text, filters, onClearFilters }) {
 
   function openRequestForm() {
     const body = text.trim() ? `Looking for: ${text.trim()}` : null;
-    pushWithAccount(buildHref('/requests/new', { ...prefill, body }));
+    navigateWithAccount(buildHref('/requests/new', { ...prefill, body }));
   }
 
   return (
@@ -107,7 +107,7 @@ export function SearchResults({ text, filters, onClearFilters }) {
           <Button
             label="I have it. Upload it"
             variant="text"
-            onPress={() => pushWithAccount(buildHref('/uploads/new', prefill))}
+            onPress={() => navigateWithAccount(buildHref('/uploads/new', prefill))}
           />
         </EmptyState>
       }

@@ -9,7 +9,7 @@ const STUDENT_NEXT_STEP = {
   href: '/uploads',
 };
 const MODERATOR_NEXT_STEP = {
-  message: 'The key goes on sale once it is approved in the moderation queue.',
+  message: "The key goes on sale once it's approved in the moderation queue.",
   label: 'Open the queue',
   href: '/moderation',
 };

@@ -9,7 +9,7 @@ import { useOperation } from '../../queries/useOperation';
 
 const CHANGED_QUERY_KEYS = [CATALOGUE_QUERY_KEY, REQUESTS_QUERY_KEY, MODERATION_QUERY_KEY];
 
-/** Sends the draft of `target`. `progress` is null until the first bytes leave the phone. */
+/** Sends the draft of `target`. `progress` is null until the first progress event. */
 export function useUploadSender(target, onSent) {
   const queryClient = useQueryClient();
   const controllerRef = useRef(null);

@@ -1,11 +1,35 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { buildPage } from '../../../dev/fakes/fixtures';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 const READER_HREF = '/reader/material/material-1';
 
 afterEach(() => jest.restoreAllMocks());
+
+describe('navigation', () => {
+  it('opens one screen for a double tap', async () => {
+    await renderApp('/search');
+    const row = await screen.findByRole('button', { name: /Data Structures/ });
+    act(() => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+
+    await pressControl('Back');
+
+    expect(screen).toHavePathname('/search');
+  });
+
+  it('leads from an unknown link to Home', async () => {
+    await renderApp('/no-such-screen');
+
+    await pressControl('Go to Home');
+
+    expect(screen).toHavePathname('/');
+  });
+});
 
 describe('a sheet', () => {
   it('closes when another screen opens', async () => {
@@ -45,8 +69,20 @@ describe('a deep link before the welcome screen is finished', () => {
 });
 
 describe('a screen that throws', () => {
-  it('offers a way back to Home', async () => {
+  beforeEach(() => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+
+  it('keeps the tab bar', async () => {
+    const listTrendingMaterials = async () => buildPage([{ id: 'malformed' }]);
+
+    await renderApp('/', { api: { listTrendingMaterials } });
+
+    expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+    expect(screen.getByRole('tab', { name: 'Library' })).toBeVisible();
+  });
+
+  it('returns to Home with "Go back"', async () => {
     const PdfView = () => {
       throw new Error('test failure in PdfView');
     };
@@ -55,24 +91,5 @@ describe('a screen that throws', () => {
     await pressControl('Go back');
 
     expect(screen).toHavePathname('/');
-  });
-});
-
-describe("the reader's page slider", () => {
-  it('changes the page when a screen reader adjusts it', async () => {
-    await renderApp(READER_HREF);
-
-    fireEvent(screen.getByLabelText('Page'), 'valueChange', 2);
-
-    expect(screen.getByText('PDF page 2')).toBeVisible();
-  });
-
-  it('keeps the page during a drag', async () => {
-    await renderApp(READER_HREF);
-
-    fireEvent(screen.getByLabelText('Page'), 'slidingStart', 1);
-    fireEvent(screen.getByLabelText('Page'), 'valueChange', 2);
-
-    expect(screen.getByText('PDF page 1')).toBeVisible();
   });
 });
