@@ -66,6 +66,13 @@ export class Phone {
     await this.enterText('6-digit code', await this.server.getSignInCode(email));
   }
 
+  /** Completes the open account deletion screen, ending on Welcome. */
+  async confirmAccountDeletion() {
+    await this.pressControl(/^I understand/, 'checkbox');
+    await this.pressControl('Delete my account');
+    await expect(this.getControl('Start browsing')).toBeVisible();
+  }
+
   async searchMaterials(text) {
     await this.openTab('Search');
     await this.enterText('Search materials', text);
@@ -84,7 +91,7 @@ export class Phone {
     await this.operateDevControls(() => this.getControl('Offline', 'switch').setChecked(isOffline));
   }
 
-  /** Passes the API requests whose path matches to `handleRoute`. The phone still looks online. */
+  /** Passes the API requests whose path matches to `handleRoute`. The network state stays online. */
   async interceptRequests(pathPattern, handleRoute) {
     await this.page.route(
       (url) => url.origin === API_URL && pathPattern.test(url.pathname),
@@ -103,10 +110,11 @@ export function abortRequest(route) {
 
 export function stallRequest() {}
 
+export function fulfilRequest(route, status, json) {
+  return route.fulfill({ status, headers: { 'Access-Control-Allow-Origin': '*' }, json });
+}
+
 export function failRequest(route) {
-  return route.fulfill({
-    status: 503,
-    headers: { 'Access-Control-Allow-Origin': '*' },
-    json: { code: 'database_unavailable', message: 'the database is unavailable' },
-  });
+  const error = { code: 'database_unavailable', message: 'the database is unavailable' };
+  return fulfilRequest(route, 503, error);
 }

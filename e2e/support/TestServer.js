@@ -14,7 +14,7 @@ export class TestServer {
       ...options,
       method,
       headers: { ...(account && { Authorization: `Bearer ${account.token}` }), ...headers },
-      // Repeats a request that met a keep-alive connection just as the server closed it.
+      // Retries a request that reused a keep-alive connection just as the server closed it.
       maxRetries: 1,
     });
     await expect(response).toBeOK();

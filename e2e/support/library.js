@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { joinDetails } from '../../mobile/src/lib/format';
+import { formatMaterialTitle, formatMaterialType } from '../../mobile/src/lib/materials';
+
 export async function openLibraryTab(phone, label) {
   await phone.openTab('Library');
   await phone.pressControl(label, 'tab');
@@ -14,14 +17,16 @@ export async function typeNoteText(phone, text) {
   await phone.page.keyboard.insertText(text);
 }
 
-/** Picks the first result for `searchText`, which starts with a course code, in the open picker. */
+/** Picks the first result for `searchText` in the open picker. */
 export async function pickMaterial(phone, searchText) {
   const picker = phone.page.getByRole('dialog');
-  const courseCode = searchText.split(' ', 2).join(' ');
+  // The picker lists the previous results while it searches, so the row is located by name.
+  const [material] = await phone.server.listMaterials({ q: searchText });
+  const subtitle = joinDetails(formatMaterialType(material.type), material.sessionYear);
+  const rowName = `${formatMaterialTitle(material)} ${subtitle}`;
   await picker.getByRole('tab', { name: 'Search' }).click();
   await phone.enterText('Search the catalogue', searchText);
-  await expect(phone.getText('Searching…')).toBeHidden();
-  await picker.getByRole('button', { name: courseCode }).first().click();
+  await picker.getByRole('button', { name: rowName }).first().click();
 }
 
 /** Writes a note from any tab and returns there. `link` is `{searchText, page}`. */

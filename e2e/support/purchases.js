@@ -29,6 +29,12 @@ export function getKeyCard(phone) {
   return phone.getControl('Official answer key', 'group');
 }
 
+/** Buys the selected subscription on the open paywall, and closes the paywall. */
+export async function completeSubscription(phone) {
+  await phone.pressControl(/^Subscribe for/);
+  await phone.pressControl('Continue');
+}
+
 /** `outcomeLabel` is Success, Pending, Cancelled or Error. */
 export function setPurchaseOutcome(phone, outcomeLabel) {
   return phone.operateDevControls(() => phone.pressControl(outcomeLabel, 'radio'));

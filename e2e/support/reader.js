@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { waitForSave } from './storage';
+
 /** `position` is `top` or `bottom`. */
 export function getPane(phone, position) {
   return phone.getControl(`${position} pane`, 'group');
@@ -28,6 +30,8 @@ export async function downloadMaterial(phone, material) {
   await phone.page.goto(`/materials/${material.id}`);
   await phone.pressControl('Download');
   await expect(phone.getControl('Downloaded')).toBeVisible();
+  await waitForSave(phone, 'documents', material.id);
+  await waitForSave(phone, 'downloads', material.id);
 }
 
 /** Spends `count` of the account's `open` or `download` units, on notes. */

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { expect } from '@playwright/test';
+
 export const DEFAULT_UPLOAD_FIELDS = {
   courseCode: 'MTH 201',
   type: 'past_question',
@@ -73,6 +75,15 @@ export async function chooseFiles(phone, controlName, files) {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.pressControl(controlName);
   await (await fileChooser).setFiles(files);
+}
+
+export async function sendForReview(phone) {
+  await phone.pressControl('Send for review');
+  await expect(phone.getText('Sent for review')).toBeVisible();
+}
+
+export async function listUploads(server, account) {
+  return (await server.sendRequest('GET', '/me/uploads', { account })).items;
 }
 
 function postFile(server, path, account, { file = createPdf(), ...fields }) {

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 
-test('a new student signs up and lands on Home', async ({ phone }) => {
+test('sign-up ends on Home', async ({ phone }) => {
   await phone.page.goto('/');
   await phone.pressControl('Sign in');
 
@@ -26,9 +26,9 @@ test('sign-in returns to the action that it interrupted', async ({ phone, server
   await expect(phone.page).toHaveURL('/requests/new');
 });
 
-test('a revoked token leads to sign-in', async ({ phone, server }) => {
+test("a deleted account's token leads to sign-in", async ({ phone, server }) => {
   const account = await phone.launchSignedIn();
-  // Closes the app, so that the next launch meets the 401.
+  // Closes the app, so that the next launch receives the 401.
   await phone.page.goto(`${API_URL}/health`);
   await server.sendRequest('DELETE', '/me', { account });
 
@@ -37,7 +37,7 @@ test('a revoked token leads to sign-in', async ({ phone, server }) => {
   await expect(phone.getText('You were signed out')).toBeVisible();
 });
 
-test("the data export holds the student's email", async ({ phone }) => {
+test("the data export contains the student's email", async ({ phone }) => {
   const { user } = await phone.launchSignedIn();
   await phone.pressControl('Profile');
   const downloadEvent = phone.page.waitForEvent('download');

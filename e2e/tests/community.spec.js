@@ -1,6 +1,12 @@
 import { followThread, openThread, postRequest } from '../support/community';
 import { expect, test } from '../support/fixtures';
-import { approveUpload, chooseFiles, createPdf } from '../support/uploads';
+import {
+  approveUpload,
+  chooseFiles,
+  createPdf,
+  listUploads,
+  sendForReview,
+} from '../support/uploads';
 
 async function submitRequestForm(phone, body) {
   await phone.pressControl('Course');
@@ -71,11 +77,10 @@ test('an approved upload fulfils a request', async ({ phone, createPhone, server
   await openThread(uploaderPhone, request);
   await uploaderPhone.pressControl(/^Upload this material/);
   await chooseFiles(uploaderPhone, 'Choose a PDF', createPdf());
-  await uploaderPhone.pressControl('Send for review');
-  await expect(uploaderPhone.getControl('Sent for review', 'heading')).toBeVisible();
-  const { items: uploads } = await server.sendRequest('GET', '/me/uploads', { account: uploader });
+  await sendForReview(uploaderPhone);
+  const [upload] = await listUploads(server, uploader);
 
-  await approveUpload(server, uploads[0]);
+  await approveUpload(server, upload);
   await phone.pressControl('Mark as fulfilled');
 
   await expect(phone.getControl(/^POL 201 · .* Past question · 2012\/2013/)).toBeVisible();

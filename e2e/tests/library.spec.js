@@ -9,7 +9,9 @@ import {
   toggleFormat,
   typeNoteText,
 } from '../support/library';
+import { fulfilRequest } from '../support/Phone';
 import { getPdfPage } from '../support/reader';
+import { waitForSave } from '../support/storage';
 
 const NOTES_TAB = 'Notes & stickies';
 const PAPER_SEARCH_TEXT = 'CSC 201 past question 2023/2024';
@@ -82,22 +84,36 @@ test(
 );
 
 test(
-  'a note survives a relaunch but not a reinstall',
+  'a note is gone after a reinstall and a sign-in to the same account',
   { tag: '@acceptance-11' },
   async ({ phone, createPhone }) => {
-    await phone.launchAsGuest();
+    const account = await phone.launchSignedIn();
     await createNote(phone, LINKED_NOTE);
-    await openLibraryTab(phone, NOTES_TAB);
-
+    await waitForSave(phone, 'notes', LINKED_NOTE.title);
     const reinstalledPhone = await createPhone();
-    await reinstalledPhone.launchAsGuest();
-    await openLibraryTab(reinstalledPhone, NOTES_TAB);
-    await phone.page.reload();
+    // The server sends one code a minute to an address, so this sign-in gets an existing token.
+    await reinstalledPhone.interceptRequests(/^\/auth\//, (route) =>
+      fulfilRequest(route, 200, { ...account, resendAfterSeconds: 60 }),
+    );
 
-    await expect(phone.getText(LINKED_NOTE.title)).toBeVisible();
+    await reinstalledPhone.launchSignedIn(account);
+    await openLibraryTab(reinstalledPhone, NOTES_TAB);
+
     await expect(reinstalledPhone.getText('No notes yet')).toBeVisible();
   },
 );
+
+test('a linked note survives a relaunch', async ({ phone }) => {
+  await phone.launchAsGuest();
+  await createNote(phone, LINKED_NOTE);
+  await waitForSave(phone, 'notes', '"page":4');
+  await waitForSave(phone, 'documents', 'CSC 201');
+
+  await phone.page.goto('/library?tab=notes');
+
+  await expect(phone.getText(LINKED_NOTE.title)).toBeVisible();
+  await expect(phone.getControl('CSC 201 · page 4', 'link')).toBeVisible();
+});
 
 test('formats survive closing and reopening a note', async ({ phone }) => {
   await startNote(phone);

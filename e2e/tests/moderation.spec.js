@@ -9,6 +9,15 @@ async function openReview(phone, item) {
   await expect(phone.getControl('Approve')).toBeVisible();
 }
 
+async function openKeyReview(phone) {
+  const { server } = phone;
+  const uploader = await createModerator(server);
+  const material = await publishMaterial(server, uploader);
+  const answerKey = await uploadAnswerKey(server, uploader, { materialId: material.id });
+  await openReview(phone, answerKey);
+  return answerKey;
+}
+
 test(
   'the author of a rejected upload sees the status and the reason',
   { tag: '@acceptance-9' },
@@ -41,26 +50,29 @@ test(
     await phone.pressControl('Profile');
 
     await phone.pressControl('Delete account');
-    await phone.pressControl(/^I understand/, 'checkbox');
-    await phone.pressControl('Delete my account');
-    await expect(phone.getControl('Start browsing')).toBeVisible();
+    await phone.confirmAccountDeletion();
 
     await phone.page.goto(`/materials/${material.id}`);
     await expect(phone.getText('Shared by Former student')).toBeVisible();
   },
 );
 
-test('a moderator reads a pending key and publishes it', async ({ phone, server }) => {
-  const uploader = await createModerator(server);
-  const material = await publishMaterial(server, uploader);
-  await openReview(phone, await uploadAnswerKey(server, uploader, { materialId: material.id }));
+test('a moderator reads a pending key', async ({ phone }) => {
+  await openKeyReview(phone);
 
   await phone.pressControl('Read');
+
   await expect(getPdfPage(phone.page, 1)).toBeVisible();
-  await phone.pressControl('Back');
+});
+
+test('approving a key publishes it on its material', async ({ phone, server }) => {
+  const { id, materialId } = await openKeyReview(phone);
+
   await phone.pressControl('Approve');
 
   await expect(phone.getControl(/^MTH 201 · .* Official key$/)).toBeVisible();
+  const { answerKey } = await server.sendRequest('GET', `/materials/${materialId}`);
+  expect(answerKey.id).toBe(id);
 });
 
 test('the second moderator to decide sees the first decision', async ({ phone, server }) => {

@@ -1,11 +1,13 @@
 import { expect, test } from '../support/fixtures';
 import {
   changePurchase,
+  completeSubscription,
   createKeyBuyer,
   getKeyCard,
   setPurchaseOutcome,
 } from '../support/purchases';
 import { getPane, getPdfPage, getPdfScroller, scrollToPage, spendQuota } from '../support/reader';
+import { waitForSave } from '../support/storage';
 
 async function openPastQuestion(phone) {
   const { id } = await phone.server.findPastQuestion();
@@ -15,11 +17,6 @@ async function openPastQuestion(phone) {
 async function startKeyPurchase(phone) {
   await phone.pressControl(/^Unlock key for/);
   await phone.pressControl(/^Buy this key for/);
-}
-
-async function completeSubscription(phone) {
-  await phone.pressControl(/^Subscribe for/);
-  await phone.pressControl('Continue');
 }
 
 test(
@@ -78,10 +75,10 @@ test(
     await phone.pressControl('Read');
     await phone.pressControl('Reading theme');
     await phone.getControl('Dark', 'radio').check();
-    await phone.pressControl('Close');
-    await phone.pressControl('Back');
-    await phone.pressControl('Back');
-    await phone.openTab('Library');
+    await waitForSave(phone, 'prefs', '"theme":"dark"');
+    await waitForSave(phone, 'documents', '"key:');
+    await waitForSave(phone, 'downloads', '"key:');
+    await phone.page.goto('/library');
     await expect(phone.getControl(/Official key/).first()).toBeVisible();
 
     await changePurchase(phone, 'Expire');
@@ -117,9 +114,7 @@ test('a new account restores the key that a deleted account bought', async ({ ph
   await startKeyPurchase(phone);
   await phone.pressControl('Continue');
   await phone.page.goto('/profile/delete-account');
-  await phone.pressControl(/^I understand/, 'checkbox');
-  await phone.pressControl('Delete my account');
-  await expect(phone.getControl('Start browsing')).toBeVisible();
+  await phone.confirmAccountDeletion();
 
   await phone.page.goto('/profile');
   await phone.pressControl(/^Restore purchases/);
@@ -130,7 +125,7 @@ test('a new account restores the key that a deleted account bought', async ({ ph
   await expect(getPdfPage(phone.page, 1)).toBeVisible();
 });
 
-test('subscribing from the download limit prompt lifts the limits', async ({ phone, server }) => {
+test('subscribing from the download limit prompt removes the limits', async ({ phone, server }) => {
   await spendQuota(server, await phone.launchSignedIn(), 'download', 5);
   await openPastQuestion(phone);
   await phone.pressControl('Download');

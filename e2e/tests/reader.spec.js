@@ -1,5 +1,6 @@
 import { getReaderHref, getSplitReaderHref } from '../../mobile/src/lib/routes';
 import { expect, test } from '../support/fixtures';
+import { completeSubscription } from '../support/purchases';
 import {
   downloadMaterial,
   getPane,
@@ -8,6 +9,7 @@ import {
   scrollToPage,
   spendQuota,
 } from '../support/reader';
+import { waitForSave } from '../support/storage';
 
 async function findPaperRef(server) {
   return { kind: 'material', id: (await server.findPastQuestion()).id };
@@ -40,8 +42,7 @@ test(
     await expect(getPdfScroller(phone.page)).toBeHidden();
 
     await phone.pressControl('Get Pastwise Plus');
-    await phone.pressControl(/^Subscribe for/);
-    await phone.pressControl('Continue');
+    await completeSubscription(phone);
 
     await expect(getPdfPage(phone.page, 1)).toBeVisible();
   },
@@ -61,8 +62,8 @@ test(
     await phone.pressControl(/CSC 201/);
     await scrollToPage(phone.page, 3);
     await expect(pageIndicator).toBeVisible();
-    await phone.pressControl('Back');
-    await phone.page.reload();
+    await waitForSave(phone, 'progress', '"lastPage":3');
+    await phone.page.goto('/library');
     await phone.pressControl(/CSC 201/);
 
     await expect(getPdfPage(phone.page, 3)).toBeInViewport();
@@ -70,7 +71,10 @@ test(
   },
 );
 
-test('an interrupted download resumes from the bytes that it has', async ({ phone, server }) => {
+test('an interrupted download resumes at the offset where it stopped', async ({
+  phone,
+  server,
+}) => {
   const material = await server.findPastQuestion();
   const exchanges = [];
   await phone.interceptRequests(/\.pdf$/, async (route) => {

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { abortRequest } from '../support/Phone';
+import { uploadMaterial } from '../support/uploads';
 
 test(
   'filters list only matching approved materials',
@@ -10,6 +11,7 @@ test(
       'GET',
       `/courses/${courseId}`,
     );
+    await uploadMaterial(server, await server.createAccount(), { courseCode: 'CSC 201' });
     // The list is virtualised, so a tall window is needed to render every row.
     await phone.page.setViewportSize({ width: 390, height: 3000 });
     await phone.launchAsGuest();
@@ -29,13 +31,18 @@ test(
 
 test('a misspelt title finds the course', async ({ phone }) => {
   await phone.launchAsGuest();
+  // Empties the unfiltered list, which can contain the expected row.
+  await phone.searchMaterials('xylophone');
+  await expect(phone.getText(/^Nothing found/)).toBeVisible();
 
   await phone.searchMaterials('data structres');
 
   await expect(phone.getControl(/^CSC 201 · Data Structures/).first()).toBeVisible();
 });
 
-test('a phone whose data has run out gets the offline state', async ({ phone }) => {
+test('search shows the offline state when requests fail on a connected phone', async ({
+  phone,
+}) => {
   await phone.launchAsGuest();
   await phone.interceptRequests(/./, abortRequest);
 
