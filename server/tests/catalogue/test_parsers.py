@@ -73,6 +73,14 @@ def test_any_configured_name_is_removed(name):
     assert remove_names(normalize_query(f"{name} 2023"), [name]) == "2023"
 
 
+@pytest.mark.parametrize("name_connector", ["and", "&"])
+@pytest.mark.parametrize("query_connector", ["and", "&"])
+def test_name_is_removed_with_either_spelling_of_and(name_connector, query_connector):
+    name = f"University of Science {name_connector} Arts"
+
+    assert remove_names(f"university of science {query_connector} arts optics", [name]) == "optics"
+
+
 def test_alias_inside_a_word_is_kept():
     assert remove_names("fuzzy logic", ["FUZ"]) == "fuzzy logic"
 

@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from pastwise.catalogue.course_codes import get_lookup_key
 from pastwise.catalogue.models import MaterialType, Semester
@@ -41,12 +41,18 @@ TYPE_PATTERN = re.compile(
     r")\b"
 )
 FILLER_PATTERN = re.compile(r"\b(?:pdf|(?:free )?download|(?:and|with) (?:answers|solutions))\b")
+# Words that describe a past question or its answers, and not its topic.
+EXAM_WORD_PATTERN = re.compile(
+    r"\b(?:past|(?:pass )?questions?|papers?|exam(?:ination)?s?|cbt|p\.?qs?|academic session"
+    r"|answers?(?: keys?)?|marking schemes?|(?:and|with) solution)\b"
+)
+NAME_CONNECTOR_PATTERN = r"(?:and|of)"
 STOP_WORDS = frozenset({"a", "an", "and", "at", "for", "in", "of", "on", "the", "to", "with"})
 
 
 @dataclass(frozen=True)
 class CodeCandidate:
-    """A span of the text that has the shape of a course code. Only the database can confirm it."""
+    """A span of the text that has the format of a course code. Only the database can confirm it."""
 
     lookup_key: str
     start: int
@@ -87,12 +93,24 @@ def normalize_query(text: str) -> str:
 
 
 def remove_names(text: str, names: Iterable[str]) -> str:
-    """Remove each name from normalised `text`, unless it is the campus prefix of a code."""
+    """Remove each name from normalised `text`, unless it is the campus prefix of a code.
+
+    Punctuation, "and" and "of" are optional between the words of a name.
+    """
     for name in sorted(names, key=len, reverse=True):
-        if words := split_words(normalize_query(name)):
-            name_pattern = r"\W*".join(words)
+        if words := split_words(re.sub(f" {NAME_CONNECTOR_PATTERN} ", " ", normalize_query(name))):
+            name_pattern = rf"\W*(?:{NAME_CONNECTOR_PATTERN}\W+)?".join(words)
             text = re.sub(rf"\W*\b{name_pattern}\b(?!{HYPHENATED_CODE_PATTERN})\W*", " ", text)
     return collapse_spaces(text)
+
+
+def remove_exam_words(query: ParsedQuery) -> ParsedQuery | None:
+    """Convert the matches of EXAM_WORD_PATTERN to a type hint. Return None if there are none."""
+    text, match_count = EXAM_WORD_PATTERN.subn(" ", query.text)
+    if match_count == 0:
+        return None
+    material_type = query.material_type or MaterialType.PAST_QUESTION
+    return replace(query, text=collapse_spaces(text), material_type=material_type)
 
 
 def find_code_candidates(text: str) -> list[CodeCandidate]:

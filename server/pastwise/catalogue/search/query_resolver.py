@@ -14,6 +14,7 @@ from pastwise.catalogue.search.query_parser import (
     ParsedQuery,
     normalize_query,
     parse_query,
+    remove_exam_words,
     remove_names,
     split_terms,
     split_words,
@@ -47,6 +48,19 @@ def get_university_names(settings: Settings) -> list[str]:
     return [settings.university_name, settings.university_former_name, *settings.university_aliases]
 
 
+async def resolve_exam_words(
+    db_session: AsyncSession, query: ParsedQuery, filters: Sequence[Condition], *, has_code: bool
+) -> ParsedQuery:
+    """Remove exam words beside a course's code or title. Elsewhere they are terms: "past tense"."""
+    reduced_query = remove_exam_words(query)
+    if reduced_query is None or not (has_code or split_terms(reduced_query.text)):
+        return query
+    if await is_in_course_title(db_session, query.text, filters):
+        return query
+    names_course = has_code or await is_in_course_title(db_session, reduced_query.text, filters)
+    return reduced_query if names_course else query
+
+
 async def resolve_query(
     db_session: AsyncSession, settings: Settings, query_text: str, filters: Sequence[Condition]
 ) -> ResolvedQuery:
@@ -64,6 +78,9 @@ async def resolve_query(
         filters = [false()]
     else:
         filters = [*filters, *build_hint_filters(query)]
+    query = await resolve_exam_words(
+        db_session, query, filters, has_code=bool(code_match.course_ids)
+    )
 
     # A stop word is searched only if it is the whole query: "the" may become "thermodynamics".
     terms = split_words(text) if query.text == text else split_terms(query.text)

@@ -116,8 +116,8 @@ def generate_statements(
     if tier.page_query is None:
         yield candidates.where(tier.condition)
         return
-    leading = select(sort_candidates(candidates).limit(PROBE_MATERIAL_COUNT).subquery())
-    yield filter_by_pages(leading, [tier.page_query], excluded_queries)
+    leading_candidates = select(sort_candidates(candidates).limit(PROBE_MATERIAL_COUNT).subquery())
+    yield filter_by_pages(leading_candidates, [tier.page_query], excluded_queries)
     # Without MATERIALIZED, the LIMIT can make the planner test every material in order.
     matches = select(candidates.where(tier.condition).cte().prefix_with("MATERIALIZED"))
     yield filter_by_pages(matches, [], excluded_queries)

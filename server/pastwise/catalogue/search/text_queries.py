@@ -16,7 +16,19 @@ TextArgument = str | BindParameter[str]
 ENGLISH_CONFIGURATION = literal_column("'english_unaccented'", REGCONFIG)
 SIMPLE_CONFIGURATION = literal_column("'simple_unaccented'", REGCONFIG)
 
-ROMAN_NUMERALS = {"1": "i", "2": "ii", "3": "iii", "4": "iv"}
+# Maps a numeral, or an abbreviation that is not a prefix, to its spelling in titles.
+TITLE_SYNONYMS = {
+    "1": "i",
+    "2": "ii",
+    "3": "iii",
+    "4": "iv",
+    "econs": "economics",
+    "engr": "engineering",
+    "govt": "government",
+    "maths": "mathematics",
+    "mgt": "management",
+    "stats": "statistics",
+}
 COMPOUND_HYPHEN_PATTERN = re.compile(r"(?<=[a-z])-(?=[a-z])")
 
 TRANSACTION_SETTINGS = {
@@ -43,7 +55,7 @@ def get_title_parameters(text: str) -> dict[str, str]:
     terms = split_terms(text) or split_words(text)
     # Terms hold only letters and digits, so they cannot contain tsquery operators.
     prefixes = [
-        f"({term} | {ROMAN_NUMERALS[term]})" if term in ROMAN_NUMERALS else f"{term}:*"
+        f"({term} | {TITLE_SYNONYMS[term]})" if term in TITLE_SYNONYMS else f"{term}:*"
         for term in terms
     ]
     return {"prefixes": " & ".join(prefixes), "terms": " ".join(terms)}
