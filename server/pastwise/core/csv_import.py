@@ -4,6 +4,7 @@ import csv
 import io
 import re
 import unicodedata
+import zipfile
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -29,7 +30,7 @@ CsvPathArgument = Annotated[
 
 
 class CsvImportError(Exception):
-    """One or more faults in an imported file, with one message each."""
+    """One or more errors in an imported file, with one message each."""
 
     def __init__(self, *messages: str) -> None:
         super().__init__("\n".join(messages))
@@ -96,13 +97,15 @@ def convert_to_snake_case(text: str) -> str:
 
 def read_csv_text(path: Path) -> str:
     advice = "save the file as 'CSV UTF-8'"
+    if zipfile.is_zipfile(path):
+        raise CsvImportError(f"the file is a workbook or a ZIP archive, not CSV; {advice}")
     try:
         text = path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError as error:
         line_number = error.object.count(b"\n", 0, error.start) + 1
         raise CsvImportError(f"line {line_number}: the encoding is not UTF-8; {advice}") from None
     if "\x00" in text:
-        raise CsvImportError(f"the file holds NUL bytes, so its encoding is not UTF-8; {advice}")
+        raise CsvImportError(f"the file has NUL bytes, so its encoding is not UTF-8; {advice}")
     return text
 
 

@@ -1,5 +1,6 @@
 import csv
 import io
+import zipfile
 
 import pytest
 from hypothesis import given
@@ -80,9 +81,18 @@ def test_malformed_file_error_names_the_cause(read_rows, text, expected_message)
 
 
 @pytest.mark.parametrize("encoding", ["cp1252", "utf-16", "utf-16-le"])
-def test_other_encoding_error_says_how_to_save_the_file(read_rows, encoding):
+def test_other_encoding_error_names_the_required_format(read_rows, encoding):
     with pytest.raises(CsvImportError, match="save the file as 'CSV UTF-8'"):
         read_rows("course_code,title\nYOR 101,Èdè", encoding)
+
+
+def test_renamed_workbook_error_names_the_format(tmp_path):
+    csv_path = tmp_path / "rows.csv"
+    with zipfile.ZipFile(csv_path, "w") as workbook:
+        workbook.writestr("xl/workbook.xml", "<workbook/>")
+
+    with pytest.raises(CsvImportError, match="the file is a workbook"):
+        read_csv_rows(csv_path, COLUMNS)
 
 
 def test_every_invalid_row_is_reported_with_its_column(read_rows):

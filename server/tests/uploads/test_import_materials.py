@@ -12,16 +12,21 @@ HEADER = "file_path,course_code,type,session_year,title"
 FIRST_ROW = "first.pdf,CSC 201,past_question,2023/2024,Final exam"
 
 
-async def test_rows_are_published_with_thumbnails(run_import, client):
+async def test_rows_are_published(run_import, client):
     await run_import(COMMAND, HEADER, FIRST_ROW, "second.pdf,csc201,note,2022/2023,")
 
     items = (await client.get("/materials")).json()["items"]
-
     assert [(item["title"], item["pageCount"], item["uploaderName"]) for item in items] == [
         ("Final exam", 1, None),
         ("Data Structures", 2, None),
     ]
-    assert (await client.get(f"/files/{items[0]['thumbnailKey']}")).status_code == 200
+
+
+async def test_imported_material_has_a_public_thumbnail(run_import, client):
+    await run_import(COMMAND, HEADER, FIRST_ROW)
+
+    [item] = (await client.get("/materials")).json()["items"]
+    assert (await client.get(f"/files/{item['thumbnailKey']}")).status_code == 200
 
 
 async def test_spreadsheet_export_imports_like_a_clean_file(run_import):
@@ -36,6 +41,16 @@ async def test_spreadsheet_export_imports_like_a_clean_file(run_import):
     )
 
     assert "1 unchanged" in result.stdout
+
+
+@pytest.mark.parametrize(
+    ("cell", "expected_type"),
+    [("Past Questions", "past_question"), ("NOTES", "note"), ("Official document", "official_doc")],
+)
+async def test_type_accepts_a_label_or_a_plural(run_import, factory, cell, expected_type):
+    await run_import(COMMAND, HEADER, f"first.pdf,CSC 201,{cell},2023/2024,")
+
+    assert [material.type for material in await factory.list_rows(Material)] == [expected_type]
 
 
 async def test_second_import_changes_nothing(run_import, factory):
@@ -59,7 +74,7 @@ async def test_import_after_compression_changes_nothing(run_import, import_direc
 
 
 @pytest.mark.parametrize(
-    ("bad_row", "expected_column"),
+    ("invalid_row", "expected_column"),
     [
         ("missing.pdf,CSC 201,note,2023/2024,", "file_path"),
         (f"{'x' * 300}.pdf,CSC 201,note,2023/2024,", "file_path"),
@@ -71,8 +86,10 @@ async def test_import_after_compression_changes_nothing(run_import, import_direc
     ],
     ids=lambda value: value[:40],
 )
-async def test_bad_row_is_named_and_changes_nothing(run_import, factory, bad_row, expected_column):
-    result = await run_import(COMMAND, HEADER, FIRST_ROW, bad_row)
+async def test_invalid_row_aborts_the_import_with_its_location(
+    run_import, factory, invalid_row, expected_column
+):
+    result = await run_import(COMMAND, HEADER, FIRST_ROW, invalid_row)
 
     assert result.exit_code == 1
     assert f"row 3, column {expected_column}:" in result.stderr

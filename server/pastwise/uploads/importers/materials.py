@@ -17,6 +17,11 @@ from pastwise.uploads.importers.base import (
 )
 from pastwise.uploads.schemas import MAX_TITLE_LENGTH
 
+MATERIAL_TYPES_BY_NAME = {
+    **{material_type.value: material_type for material_type in MaterialType},
+    "official_document": MaterialType.OFFICIAL_DOC,
+}
+
 
 @dataclass(frozen=True)
 class MaterialDetails:
@@ -35,10 +40,10 @@ class MaterialDetails:
 
 
 def parse_material_type(cell: str) -> MaterialType:
-    try:
-        return MaterialType(convert_to_snake_case(cell))
-    except ValueError:
-        raise ValueError(f"type must be one of {', '.join(MaterialType)}, got {cell!r}") from None
+    name = convert_to_snake_case(cell).removesuffix("s")
+    if name not in MATERIAL_TYPES_BY_NAME:
+        raise ValueError(f"type must be one of {', '.join(MaterialType)}, got {cell!r}")
+    return MATERIAL_TYPES_BY_NAME[name]
 
 
 def parse_title(cell: str) -> str:
