@@ -140,7 +140,7 @@ async def change_purchase(
     action: Literal["expire", "refund", "complete"],
     body: ChangePurchaseRequest,
 ) -> None:
-    """Change the purchase in the fake store, then poll it at once instead of in the worker."""
+    """Change the purchase in the fake store, then poll it immediately, without the worker."""
     purchase = parse_token(body.token)
     purchase.state = STATES_BY_ACTION[action]
     FakePurchaseRepository(settings).save_purchase(purchase)

@@ -47,8 +47,8 @@ def build_png_header(width, height):
 
 def draw_exam_page(size=(2000, 2800)):
     """Draw `EXAM_LINES` on unevenly lit paper."""
-    lighting = Image.linear_gradient("L").point(lambda value: 250 - value // 4)
-    image = lighting.resize(size).convert("RGB")
+    background = Image.linear_gradient("L").point(lambda value: 250 - value // 4)
+    image = background.resize(size).convert("RGB")
     font = ImageFont.load_default(size[0] // 30)
     ImageDraw.Draw(image).multiline_text(
         (size[0] // 10, size[0] // 10), "\n".join(EXAM_LINES * 2), "navy", font, spacing=font.size

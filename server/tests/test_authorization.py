@@ -53,7 +53,7 @@ async def fetch_status(client, route, headers):
     return (await client.request(method, path, headers=headers)).status_code
 
 
-async def test_only_public_routes_answer_a_guest(client, factory, routes):
+async def test_every_route_outside_the_public_list_returns_401_to_a_guest(client, factory, routes):
     headers = await factory.create_headers()
 
     statuses = {route: await fetch_status(client, route, headers) for route in routes}
@@ -61,7 +61,7 @@ async def test_only_public_routes_answer_a_guest(client, factory, routes):
     assert {route for route, status in statuses.items() if status != 401} == PUBLIC_ROUTES
 
 
-async def test_exactly_the_moderator_routes_refuse_a_student(client, factory, routes):
+async def test_exactly_the_moderator_routes_return_403_to_a_student(client, factory, routes):
     moderator_routes = {route for route in routes if "/moderation" in route} | {"POST /answer-keys"}
     statuses = {}
 

@@ -10,12 +10,12 @@ from pastwise.core.event_listener import run_event_listener
 from pastwise.core.events import Event, EventType, publish_event
 from pastwise.storage.models import Document, DocumentPage, ProcessingTask
 from pastwise.storage.processing import DocumentProcessor
-from tests.community.responses import get_error
 from tests.documents import WAIT_TIMEOUT_SECONDS, create_uploader, list_stored_files, wait_until
 from tests.factory import build_pdf
+from tests.responses import get_error
 from tests.tcp_proxy import TcpProxy
 
-# More than the pool holds, so that some requests are waiting for a connection.
+# Exceeds CONNECTION_POOL_SIZE, so that some requests are waiting for a connection.
 CONCURRENT_REQUEST_COUNT = 25
 
 
@@ -87,7 +87,7 @@ async def test_every_request_succeeds_after_the_outage(client, interrupt_request
     assert {response.status_code for response in responses} == {200}
 
 
-async def test_outage_between_requests_fails_none(client, proxy):
+async def test_request_succeeds_after_an_outage_closes_idle_connections(client, proxy):
     await client.get("/health")
     with proxy.simulate_outage():
         pass

@@ -5,7 +5,7 @@ from hatchling.build import build_wheel
 from dev.api_process import SERVER_DIRECTORY
 
 
-def test_wheel_holds_every_package_file_and_nothing_else(tmp_path, monkeypatch):
+def test_wheel_contains_every_package_file_and_nothing_else(tmp_path, monkeypatch):
     expected_names = {
         path.relative_to(SERVER_DIRECTORY).as_posix()
         for path in (SERVER_DIRECTORY / "pastwise").rglob("[!.]*")

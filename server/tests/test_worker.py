@@ -76,7 +76,7 @@ async def test_worker_continues_after_losing_its_connections(settings, factory, 
 
 
 @pytest.mark.usefixtures("student")
-async def test_next_worker_finishes_and_cleans_up_after_a_killed_worker(settings, factory):
+async def test_next_worker_recovers_the_tasks_of_a_killed_worker(settings, factory):
     async with factory.session_factory.begin() as db_session:
         await db_session.execute(text("LOCK TABLE document_pages IN SHARE MODE"))
         with start_worker(settings):

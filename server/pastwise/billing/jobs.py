@@ -27,7 +27,7 @@ POLL_QUEUES: tuple[tuple[type[PurchaseRecord], ColumnElement[bool]], ...] = (
 
 
 async def claim_due_records(session_factory: SessionFactory) -> Sequence[PurchaseRecord]:
-    """Return the most urgent due records, each with its retry scheduled in case the poll fails."""
+    """Return the highest-priority due records, each with a retry scheduled for a failed poll."""
     async with session_factory.begin() as db_session:
         for model, is_in_queue in POLL_QUEUES:
             statement = (

@@ -1,4 +1,4 @@
-"""When the worker next asks a store about a purchase."""
+"""Schedules the next store poll of a purchase."""
 
 from datetime import datetime, timedelta
 

@@ -1,4 +1,4 @@
-"""Writes a store's answer about one purchase to the database. Nothing here calls a store."""
+"""Persists the store's response for one purchase. This module makes no store requests."""
 
 import re
 import uuid
@@ -141,10 +141,10 @@ async def resolve_state(
     db_session: AsyncSession, purchase: StorePurchase, previous_state: EntitlementState | None
 ) -> EntitlementState:
     # A store reports a refunded subscription as expired later on.
-    stays_refunded = (
+    is_still_refunded = (
         previous_state == EntitlementState.REFUNDED and purchase.state == PurchaseState.EXPIRED
     )
-    if stays_refunded or await is_voided(db_session, purchase):
+    if is_still_refunded or await is_voided(db_session, purchase):
         return EntitlementState.REFUNDED
     if await is_superseded(db_session, purchase):
         return EntitlementState.EXPIRED
@@ -189,7 +189,7 @@ async def record_rejection(
 ) -> None:
     """Handle a stored receipt that is now rejected.
 
-    Wrong store settings also cause a rejection, so one that is not `is_permanent` never removes
+    Incorrect store settings also cause a rejection, so one that is not `is_permanent` never removes
     paid time: it ends only an overdue subscription, and polling continues.
     """
     await lock_receipt(db_session, record.store, record.store_receipt_id)

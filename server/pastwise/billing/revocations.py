@@ -53,7 +53,7 @@ async def supersede_receipt(db_session: AsyncSession, store: Store, store_receip
 async def record_voided_purchase(
     db_session: AsyncSession, store: Store, voided_purchase: VoidedPurchase
 ) -> None:
-    """Refund a key at once. For a subscription, a poll compares the order with its latest one."""
+    """Mark a key as refunded. For a subscription, a poll compares `order_id` with its latest."""
     store_receipt_id = voided_purchase.store_receipt_id
     await lock_receipt(db_session, store, store_receipt_id)
     inserted_hash = await db_session.scalar(

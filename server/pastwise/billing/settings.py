@@ -24,7 +24,7 @@ def parse_private_key(pem: str) -> object:
     try:
         return load_pem_private_key(pem.encode(), password=None)
     except (TypeError, ValueError):
-        raise ValueError("must hold an unencrypted PEM private key") from None
+        raise ValueError("must contain an unencrypted PEM private key") from None
 
 
 class ServiceAccount(BaseModel):

@@ -39,13 +39,13 @@ def report_outage(message: str) -> StoreUnavailableError:
 
 
 def report_integration_error(message: str) -> StoreUnavailableError:
-    """Log a failure that needs the operator and return the error to raise."""
+    """Log a failure that requires operator action and return the error to raise."""
     logger.error("store_integration_error", reason=message)
     return StoreUnavailableError(message)
 
 
 def describe_response(response: httpx.Response) -> str:
-    return f"{response.url.host} answered HTTP {response.status_code}"
+    return f"{response.url.host} returned HTTP {response.status_code}"
 
 
 async def send_request(http_client: httpx.AsyncClient, request: httpx.Request) -> httpx.Response:

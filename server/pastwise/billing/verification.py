@@ -1,6 +1,6 @@
-"""Looks a purchase up in its store, records the answer and acknowledges it.
+"""Looks a purchase up in its store, records the response and acknowledges it.
 
-These functions open their own short transactions, so that no connection waits for a store.
+These functions open their own short transactions, so no connection is held during a store call.
 """
 
 from datetime import datetime

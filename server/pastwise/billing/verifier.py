@@ -51,7 +51,7 @@ class InvalidReceiptError(InvalidInputError):
 
 
 class ReceiptGoneError(InvalidReceiptError):
-    """The store has permanently stopped answering for this receipt."""
+    """The store reports the receipt as permanently invalid (HTTP 410)."""
 
 
 class UnknownProductError(InvalidInputError):

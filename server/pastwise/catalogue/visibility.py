@@ -11,7 +11,7 @@ def is_approved(model: type[Submission]) -> ColumnElement[bool]:
 
 
 def is_visible_to(model: type[Submission], viewer: User | None) -> ColumnElement[bool]:
-    """Everyone sees approved rows. Other rows reach only their author and moderators."""
+    """Approved rows are public. Other rows are visible only to their author and moderators."""
     if viewer is None:
         return is_approved(model)
     if viewer.is_moderator:

@@ -77,7 +77,7 @@ class EventConnection:
                 )
 
     async def exchange_messages(self) -> int | None:
-        """Run until the connection ends. Return the close code, or None if the client left."""
+        """Run until the connection ends. Return the close code, or None on client disconnect."""
         close_code = None
         try:
             async with asyncio.TaskGroup() as task_group:

@@ -1,4 +1,4 @@
-"""Closes requests that stayed open too long."""
+"""Closes open requests that are older than `REQUEST_LIFETIME`."""
 
 from datetime import timedelta
 

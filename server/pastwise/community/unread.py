@@ -1,4 +1,4 @@
-"""Tells a thread's participants and followers about changes, and tracks what they have read."""
+"""Notifies a thread's participants and followers of changes, and tracks unread threads."""
 
 import uuid
 from collections.abc import Sequence
@@ -74,7 +74,7 @@ async def lock_recipient_ids(
 async def notify_participants(
     db_session: AsyncSession, request_id: uuid.UUID, sender_id: uuid.UUID
 ) -> None:
-    """Announce that `sender_id` added a reply or a solution to the thread of `request_id`."""
+    """Publish that `sender_id` added a reply or a solution to the thread of `request_id`."""
     await publish_thread_changes(db_session, [request_id], sender_id)
     recipient_ids = await lock_recipient_ids(db_session, request_id, sender_id)
     if not recipient_ids:

@@ -1,4 +1,4 @@
-"""Keeps responses out of HTTP caches unless an endpoint allows caching."""
+"""Sets `Cache-Control: no-store` on every response that has no `Cache-Control` header."""
 
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send

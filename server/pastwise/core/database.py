@@ -13,7 +13,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 
 CONNECTION_POOL_SIZE = 10
-# libpq parameters. The TCP ones close a connection to a silent host after about a minute.
+# libpq parameters. The TCP ones close a connection to an unresponsive host after about 60 s.
 CONNECTION_PARAMETERS: dict[str, Any] = {
     "connect_timeout": 10,
     "keepalives_idle": 30,

@@ -68,7 +68,7 @@ def configure_logging(renderer: Processor | None = None) -> None:
 
 
 class RequestLogMiddleware:
-    """Adds `X-Request-Id`, logs each request, and answers an unhandled exception with a 500."""
+    """Adds `X-Request-Id`, logs each request, and returns 500 for an unhandled exception."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

@@ -1,4 +1,4 @@
-"""The audit log of moderators' actions, which also drives the badge on a student's uploads."""
+"""The audit log of moderators' actions, which is also the source of the unread upload count."""
 
 import uuid
 
@@ -34,7 +34,7 @@ async def record_decision(
     target: DecisionTarget,
     reason: str | None = None,
 ) -> None:
-    """Log the action and, if it changes a submission's status, tell the author."""
+    """Log the action and, if it changes a submission's status, notify the author."""
     await lock_user(db_session, moderator)
     affected_user_id = get_affected_user_id(target)
     is_status_change = isinstance(target, Submission) and action != DecisionAction.EDIT

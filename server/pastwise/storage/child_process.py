@@ -1,6 +1,6 @@
 """Runs PDF and image code in child processes with time and memory limits, at low priority.
 
-Each executor thread owns one child and reuses it, so a call pays no start-up cost, and a crash or
+Each executor thread owns one child and reuses it, so a call has no start-up cost, and a crash or
 timeout fails only that call. `ProcessPoolExecutor` would fail every running call.
 """
 
@@ -20,7 +20,7 @@ from typing import Any, TypeVar, TypeVarTuple
 DEFAULT_TIMEOUT_SECONDS = 60.0
 MAX_MEMORY_BYTES = 2 * 1024**3
 MAX_CHILD_COUNT = min(max((os.cpu_count() or 1) - 1, 2), 8)
-# A tenth of a contended core. At the maximum of 19, a busy server would time valid files out.
+# Gets about 10% of a contended core. At the maximum of 19, valid files would time out under load.
 NICENESS = 10
 
 Arguments = TypeVarTuple("Arguments")

@@ -21,8 +21,8 @@ from pastwise.core.clock import get_current_time
 from pastwise.core.errors import ServiceUnavailableError
 from pastwise.core.settings import AppSettings
 
-# Covers the instant between the creation of a work directory and its lock.
-MIN_ABANDONED_DIRECTORY_AGE = timedelta(seconds=30)
+# Covers the interval between the creation of a work directory and its lock.
+MIN_STALE_DIRECTORY_AGE = timedelta(seconds=30)
 
 logger = structlog.get_logger()
 
@@ -64,7 +64,7 @@ def translate_storage_errors() -> Iterator[None]:
 
 @contextmanager
 def lock_directory(directory: Path) -> Iterator[None]:
-    """Hold a lock that ends with the process. Raise `BlockingIOError` if it is taken."""
+    """Hold a lock that ends with the process. Raise `BlockingIOError` if it is already held."""
     with (directory / ".lock").open("w") as lock_file:
         fcntl.flock(lock_file, fcntl.LOCK_EX | fcntl.LOCK_NB)
         yield
@@ -82,7 +82,7 @@ class FileStorage:
         return self.directory / file_key[:2] / file_key
 
     def move_files(self, source_paths_by_key: Mapping[str, Path]) -> None:
-        """Move files from a work directory to their keys. They survive a power cut on return."""
+        """Move files from a work directory to their keys. They are durable on return."""
         for file_key, source_path in source_paths_by_key.items():
             path = self.get_path(file_key)
             if not path.parent.exists():
@@ -119,9 +119,9 @@ class FileStorage:
             ):
                 yield Path(directory_name)
 
-    def delete_abandoned_work_directories(self) -> None:
+    def delete_stale_work_directories(self) -> None:
         """Delete the work directories of killed processes."""
-        max_modification_time = (get_current_time() - MIN_ABANDONED_DIRECTORY_AGE).timestamp()
+        max_modification_time = (get_current_time() - MIN_STALE_DIRECTORY_AGE).timestamp()
         for directory in self.work_root_directory.glob("*"):
             with suppress(BlockingIOError, FileNotFoundError):
                 if directory.stat().st_mtime < max_modification_time:

@@ -89,8 +89,8 @@ async def delete_files_after_commit(
 
 
 async def delete_orphan_files(session_factory: SessionFactory, file_storage: FileStorage) -> None:
-    """Delete what killed processes left. Skip the journal while a transaction is using it."""
-    await asyncio.to_thread(file_storage.delete_abandoned_work_directories)
+    """Delete the files of killed processes. Skip the journal while a transaction locks it."""
+    await asyncio.to_thread(file_storage.delete_stale_work_directories)
     # Listed first: once the lock is granted, the transaction of every listed entry has ended.
     file_keys = await asyncio.to_thread(file_storage.list_journal_entries)
     async with session_factory.begin() as db_session:

@@ -12,7 +12,12 @@ from pastwise.storage.conversion.ocr import is_tesseract_installed
 from pastwise.storage.file_storage import FileStorage
 from pastwise.storage.models import ProcessingStep, ProcessingTask
 from pastwise.storage.processing_steps import STEP_FUNCTIONS, StepContext, TaskObsoleteError
-from pastwise.storage.task_queue import claim_task, has_unfinished_tasks, postpone_task, renew_lease
+from pastwise.storage.task_queue import (
+    claim_task,
+    has_unfinished_tasks,
+    renew_lease,
+    reschedule_task,
+)
 
 POLL_INTERVAL_SECONDS = 1.0
 
@@ -91,4 +96,4 @@ class DocumentProcessor:
         # Without a database, the expiry of the lease makes the task available again.
         with suppress(*DATABASE_OUTAGE_ERRORS):
             async with self.session_factory.begin() as db_session:
-                await postpone_task(db_session, task, error, counts_as_attempt=not is_outage)
+                await reschedule_task(db_session, task, error, counts_as_attempt=not is_outage)

@@ -23,7 +23,7 @@ STEP_TIMEOUT_SECONDS = 600.0
 
 
 class TaskObsoleteError(Exception):
-    """The document was deleted, or another worker took the task over."""
+    """The document was deleted, or another worker has leased the task."""
 
 
 @dataclass(frozen=True)

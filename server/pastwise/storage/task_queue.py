@@ -67,12 +67,12 @@ async def renew_lease(db_session: AsyncSession, task: ProcessingTask) -> None:
 
 
 async def complete_task(db_session: AsyncSession, task: ProcessingTask) -> bool:
-    """Delete `task`. Return False if another worker has taken it over."""
+    """Delete `task`. Return False if another worker has leased it since."""
     statement = delete(ProcessingTask).where(is_current_attempt(task)).returning(ProcessingTask.id)
     return await db_session.scalar(statement) is not None
 
 
-async def postpone_task(
+async def reschedule_task(
     db_session: AsyncSession, task: ProcessingTask, error: Exception, *, counts_as_attempt: bool
 ) -> None:
     await db_session.execute(

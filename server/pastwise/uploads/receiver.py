@@ -19,7 +19,7 @@ from pastwise.core.settings import AppSettings
 from pastwise.storage.file_storage import AppFileStorage
 from pastwise.storage.models import Document
 from pastwise.storage.service import prepare_document, store_document
-from pastwise.uploads.models import UploadReceipt
+from pastwise.uploads.models import IdempotencyRecord
 from pastwise.uploads.multipart import Form, read_form, save_files
 
 UPLOAD_RATE_LIMIT = RateLimit("uploads", 100, timedelta(days=1), "upload_limit_reached")
@@ -66,7 +66,7 @@ class UploadReceiver:
             )
 
         row = await create_row(self.db_session, form, document, author)
-        self.add_receipt(document)
+        self.add_idempotency_record(document)
         await self.db_session.flush()
         await self.db_session.refresh(row)
         return row
@@ -76,15 +76,15 @@ class UploadReceiver:
             return None
         return await self.db_session.scalar(
             select(model)
-            .join(UploadReceipt, UploadReceipt.document_id == model.document_id)
-            .where(UploadReceipt.idempotency_key == self.idempotency_key)
+            .join(IdempotencyRecord, IdempotencyRecord.document_id == model.document_id)
+            .where(IdempotencyRecord.idempotency_key == self.idempotency_key)
             .where(model.author_id == author.id)
         )
 
-    def add_receipt(self, document: Document) -> None:
+    def add_idempotency_record(self, document: Document) -> None:
         if self.idempotency_key is not None:
             self.db_session.add(
-                UploadReceipt(document_id=document.id, idempotency_key=self.idempotency_key)
+                IdempotencyRecord(document_id=document.id, idempotency_key=self.idempotency_key)
             )
 
 

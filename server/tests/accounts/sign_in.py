@@ -13,7 +13,7 @@ def get_latest_code(mailer):
     return extract_code(mailer.sent_emails[-1].body)
 
 
-def build_wrong_code(code):
+def build_incorrect_code(code):
     return f"{(int(code) + 1) % 1_000_000:06}"
 
 

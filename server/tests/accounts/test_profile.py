@@ -10,7 +10,7 @@ from pastwise.accounts.normalization import normalize_display_name, normalize_em
 from pastwise.core.clock import get_current_time
 from pastwise.core.errors import InvalidInputError
 from tests.accounts.sign_in import EMAIL
-from tests.community.responses import get_error
+from tests.responses import get_error
 
 YORUBA_NAME = unicodedata.normalize("NFC", "Olúwadámilọ́lá Adéṣínà-Ọ̀kẹ́")
 
@@ -84,18 +84,21 @@ async def test_role_and_email_cannot_be_patched(patch_profile):
     assert (user["role"], user["email"]) == ("student", EMAIL)
 
 
-async def test_first_acceptance_stores_its_time_and_the_served_version(
-    client, patch_profile, factory, frozen_clock
-):
+async def test_acceptance_stores_the_served_terms_version(client, patch_profile, factory):
+    await patch_profile(hasAcceptedTerms=True)
+
+    user = await factory.find_row(User)
+    assert user.terms_version == (await client.get("/legal/terms")).json()["version"]
+
+
+async def test_repeated_acceptance_keeps_the_first_time(patch_profile, factory, frozen_clock):
     acceptance_time = get_current_time()
     await patch_profile(hasAcceptedTerms=True)
     frozen_clock.shift(3600)
 
     await patch_profile(hasAcceptedTerms=True)
 
-    user = await factory.find_row(User)
-    assert user.terms_accepted_at == acceptance_time
-    assert user.terms_version == (await client.get("/legal/terms")).json()["version"]
+    assert (await factory.find_row(User)).terms_accepted_at == acceptance_time
 
 
 @pytest.mark.parametrize(

@@ -9,14 +9,14 @@ import pytest
 from pastwise.accounts import email_codes
 from tests.accounts.sign_in import (
     EMAIL,
-    build_wrong_code,
+    build_incorrect_code,
     receive_code,
     request_code,
     sign_in,
     verify_code,
 )
-from tests.community.responses import get_error
 from tests.privacy.table_scan import find_tables_containing
+from tests.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("frozen_clock")
 
@@ -88,16 +88,19 @@ async def test_code_and_unverified_email_are_not_stored_in_plaintext(client, mai
     assert await find_tables_containing(db_session, code, EMAIL, "127.0.0.1") == set()
 
 
-async def test_wrong_code_is_rejected(client, mailer):
+async def test_incorrect_code_is_rejected(client, mailer):
     code = await receive_code(client, mailer)
 
-    assert get_error(await verify_code(client, build_wrong_code(code))) == (422, "invalid_code")
+    assert get_error(await verify_code(client, build_incorrect_code(code))) == (422, "invalid_code")
 
 
 async def test_code_does_not_sign_in_another_email(client, mailer):
+    await request_code(client, "tunde@example.com")
     code = await receive_code(client, mailer)
 
-    assert (await verify_code(client, code, "tunde@example.com")).status_code == 422
+    response = await verify_code(client, code, "tunde@example.com")
+
+    assert get_error(response) == (422, "invalid_code")
 
 
 @pytest.mark.parametrize(("elapsed_seconds", "expected_status"), [(599, 200), (600, 422)])
@@ -122,15 +125,15 @@ async def test_code_works_once_under_concurrency(client, mailer):
 async def test_code_allows_five_attempts(client, mailer, failure_count, expected_status):
     code = await receive_code(client, mailer)
     for _ in range(failure_count):
-        await verify_code(client, build_wrong_code(code))
+        await verify_code(client, build_incorrect_code(code))
 
     assert (await verify_code(client, code)).status_code == expected_status
 
 
 async def test_only_five_concurrent_attempts_are_compared(client, mailer):
-    wrong_code = build_wrong_code(await receive_code(client, mailer))
+    incorrect_code = build_incorrect_code(await receive_code(client, mailer))
 
-    responses = await asyncio.gather(*(verify_code(client, wrong_code) for _ in range(30)))
+    responses = await asyncio.gather(*(verify_code(client, incorrect_code) for _ in range(30)))
 
     error_codes = Counter(response.json()["code"] for response in responses)
     assert error_codes == {"invalid_code": 5, "too_many_attempts": 25}
@@ -145,9 +148,9 @@ async def test_new_code_replaces_the_previous_code(client, mailer, frozen_clock)
 
 
 async def test_new_code_resets_the_attempt_count(client, mailer, frozen_clock):
-    wrong_code = build_wrong_code(await receive_code(client, mailer))
+    incorrect_code = build_incorrect_code(await receive_code(client, mailer))
     for _ in range(5):
-        await verify_code(client, wrong_code)
+        await verify_code(client, incorrect_code)
     frozen_clock.shift(60)
 
     response = await verify_code(client, await receive_code(client, mailer))

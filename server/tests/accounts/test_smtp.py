@@ -8,7 +8,7 @@ from dev.api_process import start_api_process
 from pastwise.accounts.mailer import MailDeliveryError, SmtpMailer
 from tests.accounts.sign_in import EMAIL, extract_code, request_code, verify_code
 from tests.accounts.smtp_server import SmtpServer, create_tls_context
-from tests.community.responses import get_error
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from pastwise.accounts.jobs import purge_expired_credentials
 from pastwise.accounts.models import EmailCode, SessionToken
 from pastwise.core.clock import get_current_time
 from tests.accounts.sign_in import request_code
-from tests.community.responses import get_error
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -14,6 +14,7 @@ from tests.billing.app_store_mock import BUNDLE_ID, AppStoreMock
 from tests.billing.certificate_chain import CertificateChain
 from tests.billing.constants import CURRENT_TIME
 from tests.billing.google_play_mock import PACKAGE_NAME, SERVICE_ACCOUNT_KEY, GooglePlayMock
+from tests.responses import get_error
 
 
 class BillingClient:
@@ -34,7 +35,7 @@ class BillingClient:
         response = await self.post_receipt(receipt)
         if response.is_success:
             return response.json()["result"]
-        return response.status_code, response.json()["code"]
+        return get_error(response)
 
     async def list_entitlements(self):
         response = await self.client.get("/entitlements", headers=self.headers)

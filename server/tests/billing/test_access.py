@@ -5,6 +5,7 @@ import pytest
 from pastwise.billing.access import has_active_subscription, has_answer_key_access
 from tests.billing.constants import CURRENT_TIME, PAST_TIME
 from tests.billing.entitlement_factory import create_key_purchase, create_subscription
+from tests.responses import get_error
 
 TAKEN_DOWN = {"status": "rejected", "taken_down_at": PAST_TIME}
 PENDING = {"status": "pending"}
@@ -97,7 +98,7 @@ async def test_detail_of_a_key_that_is_not_on_sale_is_restricted(
     assert {detail["isOnSale"] for detail in details.values()} == {False}
 
 
-async def test_takedown_reason_reaches_only_moderators(client, factory):
+async def test_takedown_reason_is_visible_only_to_moderators(client, factory):
     answer_key = await factory.create_answer_key(**TAKEN_DOWN, reject_reason="Wrong answers.")
 
     details = await fetch_visible_details(client, factory, answer_key)
@@ -109,4 +110,4 @@ async def test_takedown_reason_reaches_only_moderators(client, factory):
 async def test_unknown_key_returns_404(client):
     response = await client.get(f"/answer-keys/{uuid.uuid4()}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "answer_key_not_found")
+    assert get_error(response) == (404, "answer_key_not_found")

@@ -25,7 +25,7 @@ def transaction(answer_key):
 
 @pytest.fixture
 def verify_token(student, app_store, answer_key):
-    """Post a token for a purchase that the store confirms, so only the token can be at fault."""
+    """Post a token for a purchase that the store confirms, so only the token can be invalid."""
     receipt = app_store.set_product(answer_key.product_id)
     return lambda token: student.verify_receipt(receipt | {"token": token})
 
@@ -72,7 +72,7 @@ async def test_certificates_from_an_untrusted_root_are_rejected(
     indirect=True,
     ids=str,
 )
-async def test_defective_certificate_is_rejected(verify_token, chain, transaction):
+async def test_invalid_certificate_is_rejected(verify_token, chain, transaction):
     assert await verify_token(chain.sign_payload(transaction)) == INVALID_RECEIPT
 
 

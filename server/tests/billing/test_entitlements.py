@@ -20,7 +20,7 @@ async def test_guest_receives_401(client, method, path):
     assert (await client.request(method, path)).status_code == 401
 
 
-async def test_list_holds_only_the_callers_entitlements(student, factory):
+async def test_list_contains_only_the_callers_entitlements(student, factory):
     subscription = await create_subscription(factory, student.user)
     await create_subscription(factory, await factory.create_user())
 

@@ -70,7 +70,7 @@ async def test_subscription_renews_every_30_days(student, clock):
     assert (item["state"], item["expiresAt"]) == ("active", "2027-03-02T00:00:00Z")
 
 
-async def test_state_is_shared_outside_the_storage_directory(student, change_purchase, settings):
+async def test_verifiers_share_the_purchase_state(student, change_purchase, settings):
     receipt = build_receipt(student)
     await change_purchase("refund", receipt)
     worker_verifier = create_fake_store_verifiers(settings)["google_play"]
@@ -78,4 +78,9 @@ async def test_state_is_shared_outside_the_storage_directory(student, change_pur
     purchase = await worker_verifier.verify_receipt(PLUS_PRODUCT_ID, receipt["token"])
 
     assert purchase.state == "refunded"
+
+
+async def test_state_is_saved_outside_the_storage_directory(student, change_purchase, settings):
+    await change_purchase("refund", build_receipt(student))
+
     assert list(settings.storage_directory.rglob("*.json")) == []

@@ -60,7 +60,7 @@ async def test_access_token_is_cached_until_shortly_before_expiry(
     assert google_play.token_route.call_count == expected_exchange_count
 
 
-async def test_refused_access_token_is_refreshed(student, google_play, store_router):
+async def test_rejected_access_token_is_refreshed(student, google_play, store_router):
     store_router.get(headers={"Authorization": "Bearer revoked"}).respond(401)
     google_play.token_route.side_effect = [
         httpx.Response(200, json={"access_token": access_token, "expires_in": 3599})

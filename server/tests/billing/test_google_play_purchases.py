@@ -12,15 +12,19 @@ async def get_states_by_token(factory):
     return {row.store_receipt_id: row.state for row in await factory.list_rows(Entitlement)}
 
 
-async def test_reposted_key_purchase_has_one_row_and_one_acknowledgement(
-    student, google_play, answer_key
-):
+async def test_reposting_a_key_purchase_is_idempotent(student, google_play, answer_key):
     await student.post_receipt(google_play.set_product(answer_key.product_id, **UNACKNOWLEDGED))
 
     result = await student.verify_receipt(google_play.set_product(answer_key.product_id))
 
     assert result == "granted"
     assert await student.list_states() == ["active"]
+    assert google_play.acknowledge_route.call_count == 1
+
+
+async def test_new_key_purchase_is_acknowledged(student, google_play, answer_key):
+    await student.post_receipt(google_play.set_product(answer_key.product_id, **UNACKNOWLEDGED))
+
     [call] = google_play.acknowledge_route.calls
     expected_url = f"{PURCHASES_URL}/products/{answer_key.product_id}/tokens/key-token:acknowledge"
     assert (call.request.url, call.request.content) == (expected_url, b"{}")
@@ -132,7 +136,9 @@ async def test_superseded_token_stays_expired_when_reposted(student, google_play
     assert await get_states_by_token(factory) == {"A": "expired", "B": "active"}
 
 
-async def test_replacement_token_expires_the_linked_token_at_once(student, google_play, factory):
+async def test_replacement_token_expires_the_linked_token_immediately(
+    student, google_play, factory
+):
     await student.post_receipt(google_play.set_subscription(token="A"))
 
     await student.post_receipt(google_play.set_subscription(token="B", linkedPurchaseToken="A"))

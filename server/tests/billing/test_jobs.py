@@ -38,16 +38,24 @@ async def test_completed_pending_payment_is_granted_and_acknowledged(
 
 
 @pytest.mark.parametrize("status_code", [400, 503])
-async def test_failed_acknowledgement_grants_access_and_is_retried(
+async def test_purchase_is_granted_when_acknowledgement_fails(student, google_play, status_code):
+    google_play.acknowledge_route.respond(status_code)
+
+    result = await student.verify_receipt(google_play.set_subscription(**UNACKNOWLEDGED))
+
+    assert result == "granted"
+
+
+@pytest.mark.parametrize("status_code", [400, 503])
+async def test_failed_acknowledgement_is_retried(
     student, google_play, clock, run_jobs, status_code
 ):
     google_play.acknowledge_route.side_effect = [httpx.Response(status_code), httpx.Response(204)]
-    result = await student.verify_receipt(google_play.set_subscription(**UNACKNOWLEDGED))
+    await student.post_receipt(google_play.set_subscription(**UNACKNOWLEDGED))
     clock.shift(timedelta(minutes=1))
 
     await run_jobs()
 
-    assert result == "granted"
     assert google_play.acknowledge_route.call_count == 2
 
 

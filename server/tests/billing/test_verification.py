@@ -14,7 +14,7 @@ OWNED_BY_ANOTHER_ACCOUNT = (409, "purchase_owned_by_another_account")
 
 @pytest.fixture(params=["google_key", "google_subscription", "apple_4040010", "apple_401"])
 def sandbox_receipt(request, google_play, app_store, answer_key):
-    """The receipt of a purchase that cost nothing."""
+    """The receipt of a test or sandbox purchase."""
     if request.param == "google_key":
         context = {"fopType": "TEST"}
         return google_play.set_product(answer_key.product_id, testPurchaseContext=context)
@@ -26,7 +26,7 @@ def sandbox_receipt(request, google_play, app_store, answer_key):
     return app_store.set_product(answer_key.product_id, environment="Sandbox")
 
 
-async def test_response_holds_the_result_and_every_entitlement(student, google_play, answer_key):
+async def test_response_contains_the_result_and_every_entitlement(student, google_play, answer_key):
     await student.post_receipt(google_play.set_subscription())
 
     response = await student.post_receipt(google_play.set_product(answer_key.product_id))

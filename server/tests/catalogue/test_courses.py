@@ -52,7 +52,7 @@ async def test_course_search_returns_the_expected_codes(
     assert await search_codes(**parameters) == expected_codes
 
 
-async def test_course_pages_hold_each_course_once(factory, search_codes):
+async def test_course_pages_contain_each_course_once(factory, search_codes):
     exact_codes = [f"STA {101 + index}" for index in range(PAGE_SIZE + 1)]
     partial_codes = [f"ECO {101 + index}" for index in range(PAGE_SIZE + 1)]
     for code in exact_codes:
@@ -73,7 +73,7 @@ async def test_created_course_is_found_by_each_code(db_session, course_arguments
 
 
 @pytest.mark.parametrize("code", ["csc201", "COS 211"])
-async def test_taken_code_raises_a_conflict(db_session, course_arguments, code):
+async def test_duplicate_code_raises_a_conflict(db_session, course_arguments, code):
     with pytest.raises(ConflictError) as error:
         await create_course(db_session, **course_arguments | {"code": code})
 

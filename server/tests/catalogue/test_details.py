@@ -3,6 +3,7 @@ import uuid
 import pytest
 
 from pastwise.core.clock import get_current_time
+from tests.responses import get_error
 
 
 def get_ids(items):
@@ -46,7 +47,7 @@ async def test_levels_above_500_are_listed_only_if_a_course_has_them(
 
 
 async def test_course_lists_its_approved_materials_newest_session_first(client, factory):
-    course = await factory.create_course(semester="first")
+    course = await factory.create_course()
     older = await factory.create_material(course, session_year="2020/2021")
     newer = await factory.create_material(course, session_year="2023/2024")
     await factory.create_material(course, status="pending")
@@ -55,8 +56,15 @@ async def test_course_lists_its_approved_materials_newest_session_first(client, 
     body = (await client.get(f"/courses/{course.id}")).json()
 
     assert get_ids(body["materials"]) == [newer.id, older.id]
-    assert (body["materialCount"], body["semester"]) == (2, "first")
-    assert body["departmentName"] == "Computer Science"
+    assert body["materialCount"] == 2
+
+
+async def test_course_includes_its_semester_and_department(client, factory):
+    course = await factory.create_course(semester="first")
+
+    body = (await client.get(f"/courses/{course.id}")).json()
+
+    assert (body["semester"], body["departmentName"]) == ("first", "Computer Science")
 
 
 async def test_course_lists_only_approved_solutions(client, factory):
@@ -156,4 +164,4 @@ async def test_unapproved_submission_is_visible_only_to_its_author_and_moderator
 async def test_unknown_id_returns_404(client, resource):
     response = await client.get(f"/{resource}s/{uuid.uuid4()}")
 
-    assert (response.status_code, response.json()["code"]) == (404, f"{resource}_not_found")
+    assert get_error(response) == (404, f"{resource}_not_found")

@@ -59,7 +59,7 @@ async def test_snippet_is_short_when_the_page_has_long_punctuation(create_paper,
     assert get_highlighted_words(text_match) == ["entropy"]
 
 
-async def test_snippet_has_an_ellipsis_at_each_cut(create_paper, get_text_match):
+async def test_snippet_has_an_ellipsis_at_each_truncated_end(create_paper, get_text_match):
     await create_paper(f"{'first ' * 40}entropy{' second' * 40}")
 
     text_match = await get_text_match("entropy")
@@ -152,7 +152,7 @@ async def test_unknown_code_does_not_match_its_parts_on_a_page(create_paper, sea
     assert await search_ids("csc 999") == []
 
 
-async def test_boilerplate_words_are_ordered_by_session_only(create_paper, search_ids, monkeypatch):
+async def test_common_words_are_ordered_by_session_only(create_paper, search_ids, monkeypatch):
     monkeypatch.setattr(tiers, "COMMON_PAGE_COUNT", 2)
     newer = await create_paper("Questions to answer.", session_year="2024/2025")
     older = await create_paper("Answer questions 1 and 2.", session_year="2023/2024")

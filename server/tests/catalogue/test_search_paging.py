@@ -23,7 +23,7 @@ def create_papers(create_paper):
 
 
 @pytest.mark.parametrize("query", ["", "csc 201", "data structres", "csc 201 unmatched"])
-async def test_pages_hold_each_material_once(create_papers, search_ids, query):
+async def test_pages_contain_each_material_once(create_papers, search_ids, query):
     expected_ids = await create_papers(PAGE_SIZE + 3)
 
     assert await search_ids(query) == expected_ids

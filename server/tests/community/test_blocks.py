@@ -1,7 +1,9 @@
 import uuid
 
+import pytest
+
 from tests.community.post_factory import create_block, create_reply
-from tests.community.responses import get_error, get_item_ids
+from tests.responses import get_error, get_item_ids
 
 
 async def test_blocking_twice_lists_the_user_once(client, requester, responder):
@@ -23,18 +25,32 @@ async def test_blocked_users_request_is_hidden_only_from_the_blocker(
     assert get_item_ids(await client.get("/requests")) == [str(material_request.id)]
 
 
-async def test_blocked_users_reply_is_hidden_and_not_counted(
-    client, factory, requester, responder, material_request, thread_path
-):
-    await create_reply(factory, material_request, responder.user)
-    visible_reply = await create_reply(factory, material_request)
+@pytest.fixture
+async def blocked_reply(factory, requester, responder, material_request):
     await create_block(factory, requester.user, responder.user)
+    return await create_reply(factory, material_request, responder.user)
 
-    replies = await client.get(f"{thread_path}/replies", headers=requester.headers)
-    detail = await client.get(thread_path, headers=requester.headers)
 
-    assert get_item_ids(replies) == [str(visible_reply.id)]
-    assert detail.json()["replyCount"] == 1
+@pytest.mark.usefixtures("blocked_reply")
+async def test_blocked_users_reply_is_hidden(
+    client, factory, requester, material_request, thread_path
+):
+    visible_reply = await create_reply(factory, material_request)
+
+    response = await client.get(f"{thread_path}/replies", headers=requester.headers)
+
+    assert get_item_ids(response) == [str(visible_reply.id)]
+
+
+@pytest.mark.usefixtures("blocked_reply")
+async def test_blocked_users_reply_is_not_counted(
+    client, factory, requester, material_request, thread_path
+):
+    await create_reply(factory, material_request)
+
+    response = await client.get(thread_path, headers=requester.headers)
+
+    assert response.json()["replyCount"] == 1
 
 
 async def test_unblocking_restores_the_users_requests(

@@ -142,7 +142,7 @@ async def test_blocked_users_reply_causes_no_event(
     assert await event_client.receive_published_events() == []
 
 
-async def test_decision_reaches_only_the_uploader(
+async def test_decision_is_delivered_only_to_the_uploader(
     client, connect_client, factory, requester, responder
 ):
     material = await factory.create_material(author=responder.user, status="pending")

@@ -3,7 +3,7 @@ import uuid
 from pastwise.core.clock import get_current_time
 from pastwise.core.pagination import PAGE_SIZE
 from tests.community.post_factory import create_reply, create_request
-from tests.community.responses import get_error, get_item_ids
+from tests.responses import get_error, get_item_ids
 
 
 async def test_guest_pages_through_the_feed_newest_first(client, factory, requester):
@@ -67,7 +67,7 @@ async def test_counts_include_only_the_requests_public_items(client, factory, ma
     assert (item["replyCount"], item["solutionCount"]) == (2, 1)
 
 
-async def test_pending_solution_reaches_only_its_author(
+async def test_pending_solution_is_visible_only_to_its_author(
     client, factory, requester, responder, material_request, thread_path
 ):
     for status in ["approved", "pending", "rejected"]:

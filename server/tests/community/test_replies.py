@@ -5,7 +5,7 @@ import pytest
 from pastwise.community.service import REPLY_RATE_LIMIT
 from pastwise.core.clock import get_current_time
 from tests.community.post_factory import create_reply
-from tests.community.responses import get_error, get_item_ids
+from tests.responses import get_error, get_item_ids
 
 
 async def test_guest_reads_replies_oldest_first(

@@ -8,7 +8,7 @@ from pastwise.community.models import MaterialRequest
 from pastwise.community.service import REQUEST_RATE_LIMIT
 from pastwise.core.clock import get_current_time
 from tests.community.post_factory import create_caller, create_reply, create_request
-from tests.community.responses import get_error
+from tests.responses import get_error
 
 REQUEST_BODY = {"courseCode": "csc201", "type": "test", "year": "2022/2023", "body": " Anyone? "}
 

@@ -1,5 +1,5 @@
 from tests.community.post_factory import create_block, create_request
-from tests.community.responses import get_item_ids
+from tests.responses import get_item_ids
 
 
 async def fetch_unread_count(client, caller):

@@ -10,8 +10,8 @@ from pastwise.core import body_limits
 from pastwise.core.body_limits import MAX_MULTIPART_BODY_BYTES, MAX_TEXT_BODY_BYTES
 from pastwise.storage.models import Document
 from tests.api_operations import OPERATIONS
-from tests.community.responses import get_error
 from tests.documents import WAIT_TIMEOUT_SECONDS, list_stored_files
+from tests.responses import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -25,7 +25,7 @@ async def student_headers(factory):
 def post_half_of_body(server_port, monkeypatch):
     monkeypatch.setattr(body_limits, "BODY_CHUNK_TIMEOUT_SECONDS", 0.1)
 
-    async def read_until_closed(path, **arguments):
+    async def post_partial_body(path, **arguments):
         request = httpx.Request("POST", f"http://{LOOPBACK_HOST}{path}", **arguments)
         headers = "".join(f"{name}: {value}\r\n" for name, value in request.headers.items())
         body = request.read()
@@ -36,7 +36,7 @@ def post_half_of_body(server_port, monkeypatch):
         finally:
             writer.close()
 
-    return read_until_closed
+    return post_partial_body
 
 
 @pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])
@@ -61,7 +61,7 @@ async def test_chunked_body_is_read_only_up_to_the_limit(client):
     assert next(chunk_counter) == 2
 
 
-async def test_upload_is_refused_by_its_declared_length(client, student_headers):
+async def test_upload_is_rejected_by_its_declared_length(client, student_headers):
     headers = student_headers | {"Content-Length": str(MAX_MULTIPART_BODY_BYTES + 1)}
 
     response = await client.post("/uploads", files={"files": b"%PDF-"}, headers=headers)

@@ -2,11 +2,11 @@ import pytest
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from pastwise.core.errors import LimitExceededError
-from tests.community.responses import get_error
+from tests.responses import get_error
 
 
 @pytest.fixture
-def request_failure(app, client):
+def call_failing_endpoint(app, client):
     async def request_endpoint(error):
         @app.get("/failure")
         async def raise_error():
@@ -17,20 +17,25 @@ def request_failure(app, client):
     return request_endpoint
 
 
-async def test_api_error_keeps_its_status_body_and_headers(request_failure):
-    response = await request_failure(LimitExceededError("example", "text", {"Retry-After": "7"}))
+async def test_api_error_keeps_its_status_body_and_headers(call_failing_endpoint):
+    response = await call_failing_endpoint(
+        LimitExceededError("example", "text", {"Retry-After": "7"})
+    )
 
     assert response.status_code == 429
     assert response.json() == {"code": "example", "message": "text"}
     assert response.headers["Retry-After"] == "7"
 
 
-async def test_exhausted_pool_returns_503(request_failure):
-    assert get_error(await request_failure(PoolTimeoutError())) == (503, "database_unavailable")
+async def test_exhausted_pool_returns_503(call_failing_endpoint):
+    assert get_error(await call_failing_endpoint(PoolTimeoutError())) == (
+        503,
+        "database_unavailable",
+    )
 
 
-async def test_unexpected_exception_reveals_only_the_request_id(request_failure):
-    response = await request_failure(RuntimeError("secret"))
+async def test_unexpected_exception_reveals_only_the_request_id(call_failing_endpoint):
+    response = await call_failing_endpoint(RuntimeError("secret"))
 
     assert response.status_code == 500
     assert response.json() == {

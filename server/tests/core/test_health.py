@@ -1,4 +1,4 @@
-async def test_health_answers_ok(client):
+async def test_health_returns_ok(client):
     response = await client.get("/health")
 
     assert response.json() == {"status": "ok"}

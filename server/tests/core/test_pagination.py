@@ -33,7 +33,7 @@ async def fetch_users(db_session, cursor=None, **options):
 
 
 @pytest.mark.parametrize("is_newest_first", [True, False])
-async def test_pages_hold_every_row_once_in_order(db_session, is_newest_first):
+async def test_pages_contain_every_row_once_in_order(db_session, is_newest_first):
     users = await create_users(db_session, PAGE_SIZE + 4)
 
     first_page, cursor = await fetch_users(db_session, is_newest_first=is_newest_first)

@@ -22,7 +22,7 @@ def count_request(session_factory, settings, time_machine):
     """Count one request in its own transaction, and return its error or None."""
     time_machine.move_to(get_current_time(), tick=False)
 
-    async def enforce_in_transaction(subject="amaka", rate_limit=RATE_LIMIT):
+    async def enforce_limit_in_transaction(subject="amaka", rate_limit=RATE_LIMIT):
         try:
             async with session_factory.begin() as db_session:
                 await enforce_rate_limit(db_session, settings, rate_limit, subject)
@@ -30,7 +30,7 @@ def count_request(session_factory, settings, time_machine):
             return error
         return None
 
-    return enforce_in_transaction
+    return enforce_limit_in_transaction
 
 
 @pytest.fixture

@@ -9,7 +9,7 @@ from dev.settings import load_dev_settings
 from pastwise.catalogue.models import Faculty
 
 
-def test_unreachable_postgresql_exits_with_one_line_of_advice(monkeypatch):
+def test_unreachable_postgresql_exits_with_a_one_line_message(monkeypatch):
     with socket.socket() as closed_socket:
         closed_socket.bind(("127.0.0.1", 0))
         port = closed_socket.getsockname()[1]

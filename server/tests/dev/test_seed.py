@@ -61,7 +61,7 @@ async def create_login_headers(factory, email):
         (Report, {"state": "open"}, 1),
     ],
 )
-async def test_table_has_enough_rows(factory, model, columns, min_row_count):
+async def test_table_has_its_minimum_row_count(factory, model, columns, min_row_count):
     assert len(await factory.list_rows(model, **columns)) >= min_row_count
 
 

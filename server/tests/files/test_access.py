@@ -8,6 +8,7 @@ import time_machine
 from pastwise.catalogue.models import AnswerKey
 from pastwise.core.clock import get_current_time
 from tests.billing.entitlement_factory import create_key_purchase, create_subscription
+from tests.responses import get_error
 
 EVERYONE = {
     "guest",
@@ -95,7 +96,7 @@ def build_statuses(allowed_callers, denied_status):
 
 
 @pytest.mark.parametrize(("kind", "state", "allowed_callers", "denied_status"), CONTENT_RULES)
-async def test_content_reaches_only_the_allowed_callers(
+async def test_content_is_served_only_to_the_allowed_callers(
     client, factory, kind, state, allowed_callers, denied_status
 ):
     submission = await create_submission(factory, kind, state)
@@ -185,7 +186,7 @@ async def test_matching_etag_does_not_bypass_the_key_check(client, factory):
 
     response = await client.get(f"/files/{file_key}", headers={"If-None-Match": f'"{file_key}"'})
 
-    assert (response.status_code, response.json()["code"]) == (403, "answer_key_locked")
+    assert get_error(response) == (403, "answer_key_locked")
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.conftest import open_client
+from tests.responses import get_error
 
 CONTENT = bytes(range(256)) * 4096
 
@@ -65,11 +66,11 @@ async def test_file_is_sent_in_bounded_chunks(app, url):
     chunk_sizes = []
 
     async def record_chunks(scope, receive, send):
-        async def record_and_send(message):
+        async def record_chunk_size(message):
             chunk_sizes.append(len(message.get("body", b"")))
             await send(message)
 
-        await app(scope, receive, record_and_send)
+        await app(scope, receive, record_chunk_size)
 
     async with open_client(record_chunks) as client:
         await client.get(url)
@@ -88,4 +89,4 @@ async def test_file_missing_from_storage_returns_503(client, url, document, file
 
     response = await client.get(url)
 
-    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+    assert get_error(response) == (503, "storage_unavailable")

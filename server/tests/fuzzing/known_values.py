@@ -9,7 +9,7 @@ from pastwise.core.hashing import compute_keyed_hash
 from pastwise.moderation.models import CourseSuggestion, Report
 from tests.community.post_factory import create_reply, create_request
 from tests.factory import build_pdf
-from tests.fuzzing.strategies import ODD_CURSORS
+from tests.fuzzing.strategies import EDGE_CASE_CURSORS
 
 EMAIL_CODE = "123456"
 UNUSED_COURSE_CODE = "BIO 305"
@@ -83,7 +83,7 @@ async def create_content_values(factory, student):
 async def create_known_values(factory, student):
     return {
         "files": [build_pdf("A new paper")],
-        "cursor": ODD_CURSORS,
+        "cursor": EDGE_CASE_CURSORS,
         **await create_account_values(factory, student),
         **await create_course_values(factory),
         **await create_content_values(factory, student),

@@ -1,4 +1,4 @@
-"""Generates a request as `{location: {name: value}}`, valid or with odd values in it."""
+"""Generates a request as `{location: {name: value}}`, valid or with an edge case value."""
 
 import uuid
 
@@ -8,10 +8,10 @@ from pastwise.core.pagination import encode_cursor
 from tests.api_operations import resolve_schema
 
 NIL_UUID = str(uuid.UUID(int=0))
-ODD_TIMES = ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"]
+BOUNDARY_TIMES = ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"]
 # PostgreSQL or its driver raises an error for each of these in some column type.
 UNSTORABLE_VALUES = ["CSC\x00201", "\ud800", "a" * 5000, 2**63]
-ODD_VALUES = st.one_of(
+EDGE_CASE_VALUES = st.one_of(
     st.sampled_from(UNSTORABLE_VALUES),
     st.sampled_from(["", " ", "\x00", "\r\n", "\u202e", "\u0301", "😀"]),
     st.sampled_from(["%", "\\", "'", '"', "a:* & !(", "{0}", "../..", "²⁰¹", "٢٠٢٣/٢٠٢٤"]),
@@ -19,9 +19,9 @@ ODD_VALUES = st.one_of(
     st.sampled_from([0, -1, 2**31, 10**400, 0.5, float("nan"), None, True, [], [[]], {}]),
     st.text(),
 )
-ODD_CURSORS = [
-    *(encode_cursor(odd_time, NIL_UUID) for odd_time in ODD_TIMES),
-    *(encode_cursor(count, ODD_TIMES[0], NIL_UUID) for count in (0, 2**63)),
+EDGE_CASE_CURSORS = [
+    *(encode_cursor(boundary_time, NIL_UUID) for boundary_time in BOUNDARY_TIMES),
+    *(encode_cursor(count, BOUNDARY_TIMES[0], NIL_UUID) for count in (0, 2**63)),
     *(encode_cursor(True, text) for text in ("%", "\x00")),
     *(encode_cursor(1, 0, text, True, NIL_UUID) for text in ("%", "\x00")),
 ]
@@ -59,7 +59,7 @@ def build_value_strategy(schema, known_values):
 
 
 def build_valid_request_strategy(operation, known_values):
-    """`known_values` maps a parameter or field name to values that the database knows."""
+    """`known_values` maps a parameter or field name to values that exist in the database."""
     strategies = {}
     for location in ("path", "query", "header"):
         parameters = [item for item in operation.parameters if item["in"] == location]
@@ -95,11 +95,12 @@ def replace_field(values, field_path, value):
     }
 
 
-def build_odd_request_strategy(operation, known_values):
-    """Replace at most one field, so that the others carry the request past validation."""
+def build_mutated_request_strategy(operation, known_values):
+    """Replace at most one field, so that the other fields pass validation."""
     requests = build_valid_request_strategy(operation, known_values)
     if field_paths := list_field_paths(operation):
         return (
-            st.builds(replace_field, requests, st.sampled_from(field_paths), ODD_VALUES) | requests
+            st.builds(replace_field, requests, st.sampled_from(field_paths), EDGE_CASE_VALUES)
+            | requests
         )
     return requests

@@ -22,7 +22,7 @@ from tests.factory import Factory
 from tests.fuzzing.known_values import create_known_values
 from tests.fuzzing.strategies import (
     UNSTORABLE_VALUES,
-    build_odd_request_strategy,
+    build_mutated_request_strategy,
     build_valid_request_strategy,
     list_field_paths,
     replace_field,
@@ -97,7 +97,7 @@ async def send_request(app, factory, settings, operation, known_values, headers_
     shutil.copytree(factory.settings.storage_directory, settings.storage_directory)
     app.state.settings = settings
 
-    async def send_and_roll_back(request, role):
+    async def send_request_with_rollback(request, role):
         engine = factory.session_factory.kw["bind"]
         async with engine.connect() as connection, open_client(app) as client:
             await connection.begin()
@@ -108,7 +108,7 @@ async def send_request(app, factory, settings, operation, known_values, headers_
             return await client.request(**build_request_arguments(operation, request))
 
     def wait_for_response(request, role):
-        coroutine = send_and_roll_back(request, role)
+        coroutine = send_request_with_rollback(request, role)
         return asyncio.run_coroutine_threadsafe(coroutine, event_loop).result()
 
     return wait_for_response
@@ -126,10 +126,10 @@ async def successful_call(operation, known_values, roles, send_request):
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)
-async def test_odd_values_cause_no_server_error(operation, known_values, roles, send_request):
+async def test_edge_case_values_cause_no_server_error(operation, known_values, roles, send_request):
     @hypothesis.seed(str(operation))
     @hypothesis.settings(max_examples=EXAMPLE_COUNT)
-    @hypothesis.given(build_odd_request_strategy(operation, known_values))
+    @hypothesis.given(build_mutated_request_strategy(operation, known_values))
     def check_request(request):
         for role in roles:
             assert not send_request(request, role).is_server_error

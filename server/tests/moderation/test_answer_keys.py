@@ -1,7 +1,7 @@
 import pytest
 
 from tests.billing.entitlement_factory import create_key_purchase
-from tests.community.responses import get_error
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.community.responses import get_error
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.community.responses import get_error, get_item_ids
+from tests.responses import get_error, get_item_ids
 
 
 @pytest.fixture
@@ -19,15 +19,19 @@ async def add_course(factory, decide_item):
     return send_course
 
 
-async def test_suggestion_reaches_the_queue_once_with_a_normalised_code(
-    suggest_course, fetch_queue
-):
+async def test_suggestion_is_queued_with_a_normalized_code(suggest_course, fetch_queue):
     await suggest_course(" bio-305 ", title="Ecology")
-    await suggest_course("BIO305", title="Ecology")
 
     [item] = (await fetch_queue()).json()["items"]
-
     assert item["courseSuggestion"].items() >= {"courseCode": "BIO 305", "title": "Ecology"}.items()
+
+
+async def test_repeated_suggestion_is_queued_once(suggest_course, fetch_queue):
+    first_response = await suggest_course(" bio-305 ", title="Ecology")
+
+    await suggest_course("BIO305", title="Ecology")
+
+    assert get_item_ids(await fetch_queue()) == [first_response.json()["id"]]
 
 
 async def test_existing_course_cannot_be_suggested(factory, suggest_course):

@@ -4,7 +4,7 @@ import pytest
 
 from pastwise.core.pagination import PAGE_SIZE
 from pastwise.moderation.moderator_router import router
-from tests.community.responses import get_error, get_item_ids
+from tests.responses import get_error, get_item_ids
 
 
 @pytest.fixture

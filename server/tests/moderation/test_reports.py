@@ -4,17 +4,17 @@ import pytest
 
 from pastwise.moderation.reports import REPORT_RATE_LIMIT
 from tests.community.post_factory import create_caller, create_reply, create_request
-from tests.community.responses import get_error, get_item_ids
 from tests.factory import Factory
+from tests.responses import get_error, get_item_ids
 
 
 @pytest.fixture
 def take_down_target(post_report, decide_item):
-    async def report_and_take_down(target_type, target):
+    async def take_down_reported_target(target_type, target):
         report_id = (await post_report(target_type, target)).json()["id"]
         return await decide_item(report_id, "take-down", reason="Abusive")
 
-    return report_and_take_down
+    return take_down_reported_target
 
 
 @pytest.fixture
@@ -67,14 +67,20 @@ async def test_report_over_the_rate_limit_returns_429(factory, post_report):
     assert get_error(await post_report("user", user)) == (429, "rate_limited")
 
 
-async def test_dismissal_resolves_the_report_and_keeps_the_target(
-    client, factory, post_report, decide_item, fetch_queue
-):
-    material = await factory.create_material()
+async def test_dismissal_resolves_the_report(factory, post_report, decide_item, fetch_queue):
+    report_id = (await post_report("material", await factory.create_material())).json()["id"]
 
-    await decide_item((await post_report("material", material)).json()["id"], "dismiss")
+    await decide_item(report_id, "dismiss")
 
     assert get_item_ids(await fetch_queue()) == []
+
+
+async def test_dismissal_keeps_the_target_published(client, factory, post_report, decide_item):
+    material = await factory.create_material()
+    report_id = (await post_report("material", material)).json()["id"]
+
+    (await decide_item(report_id, "dismiss")).raise_for_status()
+
     assert (await client.get(f"/materials/{material.id}")).status_code == 200
 
 
@@ -104,14 +110,20 @@ async def test_second_concurrent_takedown_of_one_target_returns_409(
     assert sorted(response.status_code for response in responses) == [204, 409]
 
 
-async def test_request_that_was_taken_down_is_hidden_and_not_open(
+async def test_request_that_was_taken_down_is_hidden(client, factory, student, take_down_target):
+    await take_down_target("request", await create_request(factory, student.user))
+
+    assert get_item_ids(await client.get("/requests", headers=student.headers)) == []
+
+
+async def test_request_that_was_taken_down_is_not_counted_as_open(
     client, factory, student, take_down_target
 ):
     await take_down_target("request", await create_request(factory, student.user))
 
-    page = (await client.get("/requests", headers=student.headers)).json()
+    response = await client.get("/requests", headers=student.headers)
 
-    assert (page["items"], page["openRequestCount"]) == ([], 0)
+    assert response.json()["openRequestCount"] == 0
 
 
 async def test_reply_that_was_taken_down_is_hidden(client, factory, take_down_target):

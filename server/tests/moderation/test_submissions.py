@@ -3,8 +3,8 @@ import asyncio
 import pytest
 
 from tests.community.post_factory import create_caller, create_request
-from tests.community.responses import get_error, get_item_ids
 from tests.factory import build_pdf
+from tests.responses import get_error, get_item_ids
 
 
 @pytest.fixture

@@ -231,7 +231,7 @@ async def test_requests_concurrent_with_the_deletion_succeed_or_return_401(
     assert await factory.list_rows(User) == []
 
 
-async def test_block_by_a_just_deleted_user_is_unauthorized(
+async def test_block_by_a_concurrently_deleted_user_is_unauthorized(
     delete_account, db_session, user, other_user
 ):
     await delete_account()
@@ -240,7 +240,7 @@ async def test_block_by_a_just_deleted_user_is_unauthorized(
         await block_user(db_session, other_user.id, user)
 
 
-async def test_decision_by_a_just_deleted_user_is_unauthorized(
+async def test_decision_by_a_concurrently_deleted_user_is_unauthorized(
     delete_account, db_session, user, other_user
 ):
     await delete_account()

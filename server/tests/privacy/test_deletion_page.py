@@ -4,7 +4,7 @@ import pytest
 
 from pastwise.accounts.mailer import MailDeliveryError
 from pastwise.accounts.models import User
-from tests.accounts.sign_in import build_wrong_code, get_latest_code, receive_code
+from tests.accounts.sign_in import build_incorrect_code, get_latest_code, receive_code
 
 
 async def submit_email(client, email):
@@ -41,7 +41,7 @@ async def test_sign_in_code_does_not_delete_the_account(client, mailer, factory,
 
 async def test_code_allows_five_attempts(client, factory, user, deletion_code):
     for _ in range(5):
-        await submit_code(client, user.email, build_wrong_code(deletion_code))
+        await submit_code(client, user.email, build_incorrect_code(deletion_code))
 
     response = await submit_code(client, user.email, deletion_code)
 

@@ -24,7 +24,7 @@ async def test_child_runs_at_low_priority():
     assert await run_in_child_process(os.nice, 0) >= 10
 
 
-async def test_exception_reaches_the_caller():
+async def test_exception_propagates_to_the_caller():
     with pytest.raises(ValueError, match="invalid literal"):
         await run_in_child_process(int, "text")
 

@@ -43,11 +43,12 @@ def read_pages(content):
     return PdfReader(io.BytesIO(content)).pages
 
 
-def test_scan_shrinks_to_a_third_at_1600_pixels(compress_content):
-    compressed_pdf = compress_content(build_scan())
+def test_scan_is_compressed_to_less_than_a_third(compress_content):
+    assert len(compress_content(build_scan())) < len(build_scan()) / 3
 
-    assert len(compressed_pdf) < len(build_scan()) / 3
-    assert read_page_images(compressed_pdf)[0].size == (1143, 1600)
+
+def test_scan_is_downscaled_to_1600_pixels(compress_content):
+    assert read_page_images(compress_content(build_scan()))[0].size == (1143, 1600)
 
 
 def test_page_content_is_unchanged(compress_content):
@@ -134,6 +135,6 @@ def test_copy_that_renders_differently_is_discarded(compress_content, monkeypatc
         image.paste("white", (200, 200, 420, 280))
         return image.reduce(2)
 
-    monkeypatch.setattr("pastwise.storage.conversion.compression.shrink_image", erase_one_word)
+    monkeypatch.setattr("pastwise.storage.conversion.compression.downscale_image", erase_one_word)
 
     assert compress_content(build_scan()) is None

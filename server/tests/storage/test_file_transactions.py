@@ -14,7 +14,7 @@ from tests.factory import build_pdf
 PDF = build_pdf("Question 1")
 
 
-async def sweep_a_week_later(factory):
+async def delete_orphan_files_after_a_week(factory):
     with time_machine.travel(get_current_time() + timedelta(days=7)):
         await delete_orphan_files(factory.session_factory, factory.file_storage)
 
@@ -31,7 +31,7 @@ async def test_rollback_deletes_added_files(db_session, add_document, file_stora
     assert list_stored_files(file_storage) == set()
 
 
-async def test_commit_with_an_unknown_outcome_leaves_the_files_to_the_sweep(
+async def test_commit_with_an_unknown_outcome_leaves_the_files_to_the_cleanup(
     db_session, add_document, file_storage
 ):
     file_keys = (await add_document(db_session, PDF)).file_keys
@@ -88,44 +88,44 @@ async def test_blocked_hash_outlives_its_document(db_session, commit_document, f
         await commit_document(PDF)
 
 
-async def test_sweep_deletes_a_journalled_file_without_a_document(factory, file_storage):
+async def test_cleanup_deletes_a_journaled_file_without_a_document(factory, file_storage):
     file_storage.add_journal_entries([factory.write_file(PDF, "pdf")])
 
-    await sweep_a_week_later(factory)
+    await delete_orphan_files_after_a_week(factory)
 
     assert list_stored_files(file_storage) == set()
 
 
-async def test_sweep_keeps_a_journalled_file_whose_transaction_committed(factory, commit_document):
+async def test_cleanup_keeps_a_journaled_file_whose_transaction_committed(factory, commit_document):
     document = await commit_document(PDF)
     factory.file_storage.add_journal_entries(document.file_keys)
 
-    await sweep_a_week_later(factory)
+    await delete_orphan_files_after_a_week(factory)
 
     assert has_all_files(factory.file_storage, document)
     assert factory.file_storage.list_journal_entries() == set()
 
 
-async def test_sweep_keeps_the_files_of_an_open_transaction(db_session, add_document, factory):
+async def test_cleanup_keeps_the_files_of_an_open_transaction(db_session, add_document, factory):
     document = await add_document(db_session, PDF)
 
-    await sweep_a_week_later(factory)
+    await delete_orphan_files_after_a_week(factory)
 
     assert has_all_files(factory.file_storage, document)
 
 
-async def test_sweep_with_an_empty_database_keeps_restored_files(factory, file_storage):
+async def test_cleanup_with_an_empty_database_keeps_restored_files(factory, file_storage):
     file_key = factory.write_file(PDF, "pdf")
 
-    await sweep_a_week_later(factory)
+    await delete_orphan_files_after_a_week(factory)
 
     assert list_stored_files(file_storage) == {file_key}
 
 
-async def test_sweep_deletes_only_unlocked_work_directories(factory, file_storage):
+async def test_cleanup_deletes_only_unlocked_work_directories(factory, file_storage):
     with file_storage.open_work_directory() as work_directory:
         (file_storage.work_root_directory / "abandoned").mkdir()
 
-        await sweep_a_week_later(factory)
+        await delete_orphan_files_after_a_week(factory)
 
         assert list(file_storage.work_root_directory.iterdir()) == [work_directory]

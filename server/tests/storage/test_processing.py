@@ -31,7 +31,7 @@ async def claim_preview_task(factory):
         return await claim_task(db_session, [ProcessingStep.RENDER_PREVIEW])
 
 
-async def process_hourly(factory, run_count):
+async def process_documents_hourly(factory, run_count):
     for hour_count in range(1, run_count + 1):
         with time_machine.travel(get_current_time() + timedelta(hours=hour_count)):
             await process_documents(factory)
@@ -88,11 +88,11 @@ async def test_two_workers_run_each_task_once(commit_document, factory, monkeypa
     documents = [await commit_document(build_pdf(f"Paper {number}")) for number in range(6)]
     rendered_ids = []
 
-    async def record_and_render(context):
+    async def render_recorded_preview(context):
         rendered_ids.append(context.task.document_id)
         await render_preview(context)
 
-    monkeypatch.setitem(STEP_FUNCTIONS, ProcessingStep.RENDER_PREVIEW, record_and_render)
+    monkeypatch.setitem(STEP_FUNCTIONS, ProcessingStep.RENDER_PREVIEW, render_recorded_preview)
 
     await asyncio.gather(process_documents(factory), process_documents(factory))
 
@@ -103,7 +103,7 @@ async def test_task_of_a_killed_worker_runs_after_its_lease_expires(commit_docum
     await commit_document(PDF)
     await claim_preview_task(factory)
 
-    await process_hourly(factory, 1)
+    await process_documents_hourly(factory, 1)
 
     assert (await factory.find_row(Document)).preview_key is not None
 
@@ -135,7 +135,7 @@ async def test_failing_step_stops_after_three_attempts(commit_document, factory,
     await commit_document(PDF)
     monkeypatch.setattr(WRITE_PREVIEW, abort_process)
 
-    await process_hourly(factory, 5)
+    await process_documents_hourly(factory, 5)
 
     [task] = await factory.list_rows(ProcessingTask)
     assert (task.step, task.attempt_count) == ("render_preview", 3)
@@ -147,17 +147,17 @@ async def test_material_is_readable_after_processing_fails(client, factory, monk
     await student.upload_material(PDF)
     monkeypatch.setattr("pastwise.storage.processing_steps.write_compressed_pdf", abort_process)
 
-    await process_hourly(factory, 3)
+    await process_documents_hourly(factory, 3)
 
     assert await student.download_file((await factory.find_row(Document)).file_key) == PDF
 
 
-async def test_full_disk_does_not_use_up_attempts(commit_document, factory, monkeypatch):
+async def test_full_disk_does_not_count_as_an_attempt(commit_document, factory, monkeypatch):
     await commit_document(PDF)
     with monkeypatch.context() as patch:
         patch.setattr(WRITE_PREVIEW, raise_disk_full_error)
-        await process_hourly(factory, 4)
+        await process_documents_hourly(factory, 4)
 
-    await process_hourly(factory, 5)
+    await process_documents_hourly(factory, 5)
 
     assert (await factory.find_row(Document)).preview_key is not None

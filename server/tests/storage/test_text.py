@@ -7,7 +7,7 @@ from hypothesis import strategies as st
 from structlog.testing import capture_logs
 
 from pastwise.storage.conversion.ocr import is_tesseract_installed
-from pastwise.storage.conversion.text_layer import clean_text, read_text_layer
+from pastwise.storage.conversion.text_layer import read_text_layer, sanitize_page_text
 from pastwise.storage.models import DocumentPage, ProcessingTask
 from tests.documents import process_documents
 from tests.factory import build_pdf
@@ -29,13 +29,22 @@ async def test_text_layer_is_indexed_by_page(commit_document, factory):
     assert {page.page_number: page.text for page in pages} == {1: "Binary trees", 3: "Hash tables"}
 
 
-def test_clean_text_expands_ligatures_and_joins_hyphenated_words():
-    assert clean_text("de\ufb01ne\r\n algo\x02rithm\x00 Ọ̀ṣun") == "define algorithm Ọ̀ṣun"
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        pytest.param("de\ufb01ne", "define", id="ligature"),
+        pytest.param("binary\r\n tree", "binary tree", id="line_break"),
+        pytest.param("algo\x02rithm\x00", "algorithm", id="control_characters"),
+        pytest.param("Ọ̀ṣun", "Ọ̀ṣun", id="diacritics"),
+    ],
+)
+def test_page_text_is_normalized(text, expected_text):
+    assert sanitize_page_text(text) == expected_text
 
 
 @given(st.text(st.characters()))
-def test_clean_text_has_no_control_or_surrogate_characters(text):
-    categories = {unicodedata.category(character) for character in clean_text(text)}
+def test_sanitized_text_has_no_control_or_surrogate_characters(text):
+    categories = {unicodedata.category(character) for character in sanitize_page_text(text)}
 
     assert not categories & {"Cc", "Cs"}
 
@@ -50,7 +59,7 @@ def test_clean_text_has_no_control_or_surrogate_characters(text):
         pytest.param(wrap_image_in_pdf(build_photo(), "word " * 60), False, id="scan_with_text"),
     ],
 )
-def test_only_pages_without_real_text_need_recognition(tmp_path, content, expected):
+def test_only_image_pages_with_at_most_a_watermark_need_recognition(tmp_path, content, expected):
     pdf_path = tmp_path / "paper.pdf"
     pdf_path.write_bytes(content)
 
@@ -61,7 +70,7 @@ def test_only_pages_without_real_text_need_recognition(tmp_path, content, expect
 @pytest.mark.parametrize(
     ("watermark", "rotation_degrees"), [(None, 0), (WATERMARK, 90), (None, 180), (WATERMARK, 270)]
 )
-async def test_scanned_page_is_recognised_in_any_rotation(
+async def test_scanned_page_is_recognized_in_any_rotation(
     commit_document, factory, watermark, rotation_degrees
 ):
     await commit_document(build_scan(watermark, rotation_degrees))

@@ -1,6 +1,6 @@
 import pytest
 
-from pastwise.community.models import MaterialRequest
+from tests.community.post_factory import create_request
 from tests.documents import create_uploader
 from tests.factory import build_pdf
 
@@ -38,12 +38,4 @@ def run_import(run_command, import_directory):
 
 @pytest.fixture
 async def material_request(factory):
-    return await factory.save_row(
-        MaterialRequest(
-            author_id=(await factory.create_user()).id,
-            course_id=(await factory.get_default_course()).id,
-            type="past_question",
-            session_year="2021/2022",
-            body="Who has this paper?",
-        )
-    )
+    return await create_request(factory, session_year="2021/2022")

@@ -28,17 +28,24 @@ async def test_uploaded_key_is_pending_with_its_price(moderator, factory):
     assert (response.json()["status"], response.json()["priceNaira"]) == ("pending", 700)
 
 
-async def test_key_has_no_thumbnail_and_no_indexed_text(moderator, factory):
-    material = await factory.create_material()
-    await moderator.upload_answer_key(PDF, materialId=material.id)
-
+@pytest.fixture
+async def processed_key(moderator, factory):
+    await moderator.upload_answer_key(PDF, materialId=(await factory.create_material()).id)
     await process_documents(factory)
+    [answer_key] = await factory.list_rows(AnswerKey)
+    return answer_key
 
-    assert (await factory.find_row(AnswerKey)).document.thumbnail_key is None
+
+def test_key_has_no_thumbnail(processed_key):
+    assert processed_key.document.thumbnail_key is None
+
+
+@pytest.mark.usefixtures("processed_key")
+async def test_key_has_no_indexed_text(factory):
     assert await factory.list_rows(DocumentPage) == []
 
 
-async def test_key_for_a_note_is_refused(moderator, factory):
+async def test_key_for_a_note_is_rejected(moderator, factory):
     material = await factory.create_material(type="note")
 
     response = await moderator.upload_answer_key(PDF, materialId=material.id)
@@ -47,7 +54,7 @@ async def test_key_for_a_note_is_refused(moderator, factory):
 
 
 @pytest.mark.parametrize("price", [0, -5, 10**12, "free"])
-async def test_invalid_price_is_refused(moderator, factory, price):
+async def test_invalid_price_is_rejected(moderator, factory, price):
     material = await factory.create_material()
 
     response = await moderator.upload_answer_key(PDF, materialId=material.id, priceNaira=price)

@@ -5,6 +5,7 @@ from pastwise.storage.models import Document
 from pastwise.storage.service import block_content_hashes, release_content_hashes
 from tests.documents import list_stored_files, process_documents
 from tests.factory import build_pdf
+from tests.responses import get_error
 from tests.sample_files import build_photo, build_scan
 
 PDF = build_pdf("Question 1")
@@ -79,7 +80,7 @@ async def test_file_that_was_taken_down_cannot_be_sent_again(student, factory):
 
     response = await student.upload_material(PDF)
 
-    assert (response.status_code, response.json()["code"]) == (409, "file_taken_down")
+    assert get_error(response) == (409, "file_taken_down")
 
 
 async def test_retry_with_the_same_idempotency_key_returns_the_first_result(student):

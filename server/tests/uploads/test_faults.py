@@ -16,12 +16,13 @@ from pastwise.storage.models import Document
 from pastwise.storage.service import prepare_document
 from tests.documents import MATERIAL_FIELDS, create_uploader, list_stored_files, wait_until
 from tests.factory import build_pdf
+from tests.responses import get_error
 from tests.storage.faulty_parsers import abort_process
 
 PDF = build_pdf("Question 1")
 
 
-async def upload_with_pause(uploader, run_during_pause):
+async def upload_material_with_pause(uploader, run_during_pause):
     """Send half of an upload, await `run_during_pause()`, then send the rest."""
     request = httpx.Request("POST", "/uploads", files={"files": PDF}, data=MATERIAL_FIELDS)
     body = request.read()
@@ -43,13 +44,13 @@ async def test_no_connection_is_held_while_reading_or_converting(
     async def record_connection_count():
         connection_counts.append(session_factory.kw["bind"].pool.checkedout())
 
-    async def record_and_prepare(*arguments):
+    async def prepare_monitored_document(*arguments):
         await record_connection_count()
         return await prepare_document(*arguments)
 
-    monkeypatch.setattr("pastwise.uploads.receiver.prepare_document", record_and_prepare)
+    monkeypatch.setattr("pastwise.uploads.receiver.prepare_document", prepare_monitored_document)
 
-    await upload_with_pause(student, record_connection_count)
+    await upload_material_with_pause(student, record_connection_count)
 
     assert connection_counts == [0, 0]
 
@@ -59,7 +60,7 @@ async def test_account_deleted_during_the_body_leaves_nothing(student, factory):
         async with factory.session_factory.begin() as db_session:
             await db_session.execute(delete(User))
 
-    response = await upload_with_pause(student, delete_user)
+    response = await upload_material_with_pause(student, delete_user)
 
     assert response.status_code == 401
     assert list_stored_files(factory.file_storage) == set()
@@ -79,7 +80,7 @@ async def test_failed_disk_write_is_not_acknowledged(
 
     response = await student.upload_material(PDF)
 
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert get_error(response) == (expected_status, expected_code)
     assert await factory.list_rows(Document) == []
     assert list_stored_files(factory.file_storage) == set()
 
@@ -112,14 +113,14 @@ async def kill_api_before_commit(factory):
                 await asyncio.gather(upload, return_exceptions=True)
 
 
-async def test_sweep_deletes_the_files_of_a_killed_upload(factory):
+async def test_cleanup_deletes_the_files_of_a_killed_upload(factory):
     await kill_api_before_commit(factory)
 
-    async def is_empty_after_sweep():
+    async def is_storage_empty_after_cleanup():
         with time_machine.travel(get_current_time() + timedelta(minutes=1)):
             await delete_orphan_files(factory.session_factory, factory.file_storage)
         return list_stored_files(factory.file_storage) == set()
 
-    await wait_until(is_empty_after_sweep)
+    await wait_until(is_storage_empty_after_cleanup)
 
     assert await factory.list_rows(Document) == []

@@ -5,11 +5,16 @@ from tests.community.post_factory import create_request
 from tests.factory import build_pdf
 
 
-async def test_list_holds_every_kind_newest_first(moderator, factory):
+@pytest.fixture
+async def material_with_solution_and_key(moderator, factory):
     material = await factory.create_material(author=moderator.user, title="Final exam")
     await factory.create_solution(material, author=moderator.user, status="pending")
     await factory.create_answer_key(material, author=moderator.user, status="rejected")
+    return material
 
+
+@pytest.mark.usefixtures("material_with_solution_and_key")
+async def test_list_contains_every_kind_newest_first(moderator):
     items = (await moderator.list_uploads())["items"]
 
     assert [(item["kind"], item["status"], item["rejectReason"]) for item in items] == [
@@ -17,8 +22,15 @@ async def test_list_holds_every_kind_newest_first(moderator, factory):
         ("solution", "pending", None),
         ("material", "approved", None),
     ]
+
+
+async def test_every_kind_has_the_details_of_its_material(
+    moderator, material_with_solution_and_key
+):
+    items = (await moderator.list_uploads())["items"]
+
     assert {(item["title"], item["course"]["code"], item["materialId"]) for item in items} == {
-        ("Final exam", "CSC 201", str(material.id))
+        ("Final exam", "CSC 201", str(material_with_solution_and_key.id))
     }
 
 

@@ -23,7 +23,13 @@ async def test_key_is_published_for_the_only_past_question(run_import, factory, 
 
     [answer_key] = await factory.list_rows(AnswerKey)
     assert (answer_key.material_id, answer_key.status) == (material.id, "approved")
-    assert answer_key.document.thumbnail_key is None
+
+
+@pytest.mark.usefixtures("material")
+async def test_imported_key_has_no_thumbnail(run_import, factory):
+    await run_import(COMMAND, HEADER, FIRST_ROW)
+
+    assert (await factory.find_row(AnswerKey)).document.thumbnail_key is None
 
 
 @pytest.mark.usefixtures("material")
@@ -68,7 +74,7 @@ async def test_material_id_selects_the_past_question(run_import, factory):
 
 
 @pytest.mark.parametrize(
-    ("bad_row", "expected_column"),
+    ("invalid_row", "expected_column"),
     [
         ("second.pdf,CSC 201,2010/2011,500,", "session_year"),
         ("second.pdf,CSC 201,2023/2024,500,", "material_id"),
@@ -78,14 +84,14 @@ async def test_material_id_selects_the_past_question(run_import, factory):
         ("first.pdf,CSC 201,2022/2023,500,", "file_path"),
     ],
 )
-async def test_bad_row_also_cancels_an_earlier_replacement(
-    run_import, factory, material, bad_row, expected_column
+async def test_invalid_row_rolls_back_an_earlier_replacement(
+    run_import, factory, material, invalid_row, expected_column
 ):
     answer_key = await factory.create_answer_key(material)
     await factory.create_material(session_year="2022/2023")
     stored_files = list_stored_files(factory.file_storage)
 
-    result = await run_import(COMMAND, HEADER, FIRST_ROW, bad_row)
+    result = await run_import(COMMAND, HEADER, FIRST_ROW, invalid_row)
 
     assert f"row 3, column {expected_column}:" in result.stderr
     assert [key.document_id for key in await factory.list_rows(AnswerKey)] == [
@@ -102,6 +108,6 @@ def test_formatted_price_parses_to_its_amount(price_naira, template):
 
 
 @pytest.mark.parametrize("cell", ["1.500", "1.000", "499.99", "1,50", "-500", "$5", "1000001"])
-def test_ambiguous_or_invalid_price_is_refused(cell):
+def test_ambiguous_or_invalid_price_is_rejected(cell):
     with pytest.raises(ValueError, match="whole naira"):
         parse_price(cell)

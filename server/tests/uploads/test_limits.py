@@ -13,6 +13,7 @@ from pastwise.storage.models import Document
 from pastwise.uploads.receiver import UPLOAD_RATE_LIMIT
 from tests.documents import list_stored_files
 from tests.factory import build_pdf
+from tests.responses import get_error
 from tests.sample_files import build_blank_pdf, build_photo, build_png_header, encode_image
 
 PDF = build_pdf("Question 1")
@@ -44,7 +45,7 @@ async def post_unreadable_body(client, path, headers):
     return await client.post(path, content=generate_body(), headers=headers)
 
 
-REFUSED_FILES = {
+REJECTED_FILES = {
     "user_password": ([build_blank_pdf(user_password="secret")], 422, "pdf_password_required"),
     "empty": ([b""], 422, "empty_file"),
     "truncated_pdf": ([PDF[:-100]], 422, "damaged_file"),
@@ -64,13 +65,13 @@ REFUSED_FILES = {
 }
 
 
-@pytest.mark.parametrize("case_name", REFUSED_FILES)
-async def test_refused_file_names_the_cause_and_leaves_nothing(student, factory, case_name):
-    contents, expected_status, expected_code = REFUSED_FILES[case_name]
+@pytest.mark.parametrize("case_name", REJECTED_FILES)
+async def test_rejected_file_names_the_cause_and_leaves_nothing(student, factory, case_name):
+    contents, expected_status, expected_code = REJECTED_FILES[case_name]
 
     response = await student.upload_material(*contents)
 
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert get_error(response) == (expected_status, expected_code)
     assert await factory.list_rows(Document) == []
     assert list_stored_files(factory.file_storage) == set()
 
@@ -99,13 +100,13 @@ async def test_hundredth_upload_of_a_day_is_accepted(student, factory):
     assert response.status_code == 201
 
 
-async def test_upload_over_the_daily_limit_is_refused_before_its_body(client, student, factory):
+async def test_upload_over_the_daily_limit_is_rejected_before_its_body(client, student, factory):
     await record_uploads(factory, student.user, 99)
     await student.upload_material(b"a refused file also counts")
 
     response = await post_unreadable_body(client, "/uploads", student.headers)
 
-    assert (response.status_code, response.json()["code"]) == (429, "upload_limit_reached")
+    assert get_error(response) == (429, "upload_limit_reached")
 
 
 async def test_daily_limit_resets_after_a_day(student, factory):
@@ -118,13 +119,13 @@ async def test_daily_limit_resets_after_a_day(student, factory):
 
 
 @pytest.mark.parametrize("path", ["/uploads", "/solutions", "/answer-keys"])
-async def test_guest_is_refused_before_the_body(client, path):
+async def test_guest_is_rejected_before_the_body(client, path):
     response = await post_unreadable_body(client, path, {})
 
     assert response.status_code == 401
 
 
-async def test_student_answer_key_is_refused_before_the_body(client, student):
+async def test_student_answer_key_is_rejected_before_the_body(client, student):
     response = await post_unreadable_body(client, "/answer-keys", student.headers)
 
     assert response.json()["code"] == "moderator_required"

@@ -9,6 +9,7 @@ from pastwise.community.models import RequestUpload
 from pastwise.storage.models import Document
 from tests.documents import MATERIAL_FIELDS, create_uploader, list_stored_files
 from tests.factory import build_pdf
+from tests.responses import get_error
 from tests.sample_files import build_blank_pdf, build_scan
 
 PDF = build_pdf("Question 1", "Question 2")
@@ -87,7 +88,7 @@ async def test_invalid_field_leaves_no_row_and_no_file(student, factory, fields,
 async def test_form_without_files_returns_422(client, student):
     response = await client.post("/uploads", data=MATERIAL_FIELDS, headers=student.headers)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 async def test_malformed_multipart_body_returns_400(client, student):
@@ -95,7 +96,7 @@ async def test_malformed_multipart_body_returns_400(client, student):
 
     response = await client.post("/uploads", content=b"no boundary here", headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (400, "malformed_request")
+    assert get_error(response) == (400, "malformed_request")
 
 
 async def test_user_without_a_display_name_cannot_upload(client, factory):

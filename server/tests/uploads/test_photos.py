@@ -29,7 +29,7 @@ async def test_twenty_photos_become_pages_in_the_order_sent(student):
     assert page_levels == pytest.approx(levels, abs=2)
 
 
-async def test_large_photo_shrinks_to_1600_pixels(student):
+async def test_large_photo_is_downscaled_to_1600_pixels(student):
     pdf = await convert_photos(student, build_photo(size=(3000, 4000)))
 
     assert read_page_images(pdf)[0].size == (1200, 1600)
@@ -76,7 +76,7 @@ async def test_exif_orientation_is_applied(
         ("1", 1, "PNG", {}, (255, 255, 255)),
     ],
 )
-async def test_colour_survives_conversion(
+async def test_conversion_preserves_color(
     student, mode, color, image_format, options, expected_color
 ):
     content = encode_image(Image.new(mode, (1700, 64), color), image_format, **options)
@@ -97,7 +97,7 @@ async def test_metadata_is_removed(student):
     assert not PdfReader(io.BytesIO(pdf)).metadata
 
 
-async def test_photo_that_the_phone_converted_loses_far_less_the_second_time(student):
+async def test_second_jpeg_encoding_has_less_than_a_third_of_the_first_loss(student):
     camera_image = draw_exam_page((1200, 1600))
     phone_content = encode_image(camera_image, quality=65)
     phone_image = Image.open(io.BytesIO(phone_content))

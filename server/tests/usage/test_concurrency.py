@@ -16,7 +16,7 @@ def base_urls(database_url, tmp_path_factory):
         yield [first_api.base_url, second_api.base_url]
 
 
-async def open_concurrently(factory, base_urls, header_sets):
+async def open_materials_concurrently(factory, base_urls, header_sets):
     """Open one new material per header set, alternating processes, and count the statuses."""
     materials = [await factory.create_material() for _ in header_sets]
     async with httpx.AsyncClient(timeout=60, trust_env=False) as client:
@@ -30,11 +30,11 @@ async def open_concurrently(factory, base_urls, header_sets):
 async def test_forty_opens_by_one_installation_grant_fifteen(factory, base_urls):
     header_sets = [await factory.create_headers()] * 40
 
-    assert await open_concurrently(factory, base_urls, header_sets) == {200: 15, 429: 25}
+    assert await open_materials_concurrently(factory, base_urls, header_sets) == {200: 15, 429: 25}
 
 
 async def test_forty_opens_by_one_account_on_forty_installations_grant_fifteen(factory, base_urls):
     user = await factory.create_user()
     header_sets = [await factory.create_headers(user) for _ in range(40)]
 
-    assert await open_concurrently(factory, base_urls, header_sets) == {200: 15, 429: 25}
+    assert await open_materials_concurrently(factory, base_urls, header_sets) == {200: 15, 429: 25}

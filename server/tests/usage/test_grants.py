@@ -41,7 +41,7 @@ async def test_grant_does_not_cover_other_materials(
 
 
 @pytest.mark.parametrize(
-    ("grant_time", "elapsed_time", "is_expected"),
+    ("grant_time", "elapsed_time", "is_grant_expected"),
     [
         (datetime(2027, 3, 1, 6, 0, tzinfo=UTC), timedelta(hours=16, minutes=59), True),
         (datetime(2027, 3, 1, 6, 0, tzinfo=UTC), timedelta(hours=17), False),
@@ -58,14 +58,14 @@ async def test_grant_lasts_until_midnight_and_for_at_least_two_hours(
     frozen_clock,
     grant_time,
     elapsed_time,
-    is_expected,
+    is_grant_expected,
 ):
     frozen_clock.move_to(grant_time)
     await request_grant(guest_headers, material, "download")
 
     frozen_clock.shift(elapsed_time)
 
-    assert await has_file_grant(db_session, material.id, None, installation_id) is is_expected
+    assert await has_file_grant(db_session, material.id, None, installation_id) is is_grant_expected
 
 
 async def test_repeated_request_restarts_the_grace_period(

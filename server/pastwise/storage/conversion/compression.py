@@ -1,4 +1,4 @@
-"""Shrinks a PDF by re-encoding its oversized images. Page content is never modified."""
+"""Compresses a PDF by re-encoding its oversized images. Page content is never modified."""
 
 import io
 from collections.abc import Iterator
@@ -59,7 +59,7 @@ def is_compressible(stream: StreamObject) -> bool:
     return not is_one_bit and not has_exact_mask and get_encoded_size(stream) >= MIN_IMAGE_BYTES
 
 
-def shrink_image(image: Image.Image) -> Image.Image:
+def downscale_image(image: Image.Image) -> Image.Image:
     # Transparency stays in the PDF's separate soft mask.
     image = flatten_image(image.convert("RGB") if image.has_transparency_data else image)
     scale = max(MAX_LONG_EDGE_PIXELS / max(image.size), MIN_SHORT_EDGE_PIXELS / min(image.size))
@@ -90,7 +90,7 @@ def compress_image(stream: StreamObject) -> bool:
     source_image = stream.decode_as_image() if is_compressible(stream) else None
     if source_image is None:
         return False
-    image = shrink_image(source_image)
+    image = downscale_image(source_image)
     output = io.BytesIO()
     image.save(output, "JPEG", **JPEG_OPTIONS)
     if output.tell() > MAX_SIZE_RATIO * get_encoded_size(stream):
@@ -121,7 +121,7 @@ def has_same_pages(original_path: Path, compressed_path: Path) -> bool:
 
 
 def write_compressed_pdf(pdf_path: Path, output_path: Path) -> CompressedPdf | None:
-    """Return None unless the copy at `output_path` is clearly smaller and renders the same."""
+    """Return None unless `output_path` is within `MAX_SIZE_RATIO` and renders the same pages."""
     writer = PdfWriter(clone_from=pdf_path, keep_initial_header=True)
     visited_ids: set[int] = set()
     images = [image for page in writer.pages for image in find_images(page, visited_ids)]

@@ -11,7 +11,7 @@ from pathlib import Path
 from PIL import Image
 
 from pastwise.storage.conversion.rendering import open_pdf, render_page
-from pastwise.storage.conversion.text_layer import clean_text, read_page_text
+from pastwise.storage.conversion.text_layer import read_page_text, sanitize_page_text
 
 # Sauvola thresholding (method 2) reads unevenly lit photos, where the default finds no words.
 TESSERACT_COMMAND = ("tesseract", "stdin", "stdout", "-c", "thresholding_method=2", "tsv")
@@ -76,4 +76,4 @@ def recognize_page_text(pdf_path: Path, page_number: int) -> str:
             break
     best_words = max(candidates, key=lambda words: count_reliable_words(words, layer_text))
     text = " ".join(word.text for word in best_words)
-    return clean_text(text if layer_text in text else f"{text} {layer_text}")
+    return sanitize_page_text(text if layer_text in text else f"{text} {layer_text}")

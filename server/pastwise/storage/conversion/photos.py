@@ -19,13 +19,13 @@ A4_LONG_EDGE_INCHES = 11.69
 def load_photo(path: Path, photo_number: int) -> Image.Image:
     """Decode a photo, upright and at most `MAX_LONG_EDGE_PIXELS` long.
 
-    A photo that already fits is not resampled, so a JPEG of the same quality keeps its
-    quantisation and loses almost nothing when it is encoded again.
+    A photo within that size is not resampled, so a JPEG of the same quality keeps its
+    quantisation and has minimal generation loss.
     """
     max_size = (MAX_LONG_EDGE_PIXELS, MAX_LONG_EDGE_PIXELS)
     try:
         with Image.open(path, formats=["JPEG", "PNG", "WEBP"]) as source_image:
-            # Pillow resamples these modes badly or not at all. Others shrink first, to save memory.
+            # Pillow cannot interpolate these modes. Others are downscaled first, to save memory.
             is_resamplable = source_image.mode not in ("1", "P", "I;16")
             image = source_image if is_resamplable else flatten_image(source_image)
             image.thumbnail(max_size)

@@ -52,7 +52,7 @@ def inspect_pdf(pdf_path: Path, thumbnail_path: Path) -> int:
             write_thumbnail(pdf, thumbnail_path)
             return len(pdf)
     except PdfiumError as error:
-        # For a PDF without pages, `err_code` is left over from an earlier file in this process.
+        # For a PDF without pages, `err_code` is the stale value from an earlier file.
         is_encrypted = b"/Encrypt" in pdf_path.read_bytes()
         if is_encrypted and error.err_code in (FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY):
             raise InvalidInputError(

@@ -24,7 +24,7 @@ class PageText:
     needs_recognition: bool
 
 
-def clean_text(text: str) -> str:
+def sanitize_page_text(text: str) -> str:
     """Expand ligatures, drop control characters and collapse whitespace."""
     printable_text = "".join(
         character
@@ -37,7 +37,7 @@ def clean_text(text: str) -> str:
 
 def read_page_text(pdf: PdfDocument, page_index: int) -> str:
     with closing(pdf[page_index]) as page:
-        return clean_text(page.get_textpage().get_text_range())
+        return sanitize_page_text(page.get_textpage().get_text_range())
 
 
 def needs_recognition(pdf: PdfDocument, page_index: int, text: str) -> bool:

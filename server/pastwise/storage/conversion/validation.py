@@ -21,7 +21,7 @@ def check_file_sizes(sizes_bytes: Sequence[int]) -> None:
     if len(sizes_bytes) > MAX_PHOTO_COUNT:
         raise InvalidInputError(
             "too_many_files",
-            f"files must hold at most {MAX_PHOTO_COUNT} photos, got {len(sizes_bytes)}",
+            f"files must contain at most {MAX_PHOTO_COUNT} photos, got {len(sizes_bytes)}",
         )
     if sum(sizes_bytes) > MAX_UPLOAD_BYTES:
         raise ContentTooLargeError(

@@ -1,4 +1,4 @@
-"""Reads the parts of a response that community and moderation tests compare."""
+"""Reads the parts of a response that tests compare."""
 
 
 def get_error(response):
