@@ -1,6 +1,10 @@
 import { expect, test } from '../support/fixtures';
 import { captureRequestStates, captureScreen, LONG_NAME } from '../support/screenshots';
 
+function respondWithItems(items) {
+  return (route) => route.fulfill({ json: { items, nextCursor: null } });
+}
+
 test('welcome', async ({ phone }) => {
   await phone.page.goto('/');
   await expect(phone.getText('Formerly Federal University, Zuma')).toBeVisible();
@@ -127,6 +131,29 @@ test('course', async ({ phone, server }) => {
   await phone.pressControl('Pin to Home');
   await phone.setIsOffline(true);
   await captureScreen(phone, 'course-offline');
+});
+
+test('an empty catalogue', async ({ phone }) => {
+  await phone.interceptRequests(/^\/(trending|materials)/, respondWithItems([]));
+  await phone.launchAsGuest();
+  await phone.getControl('Upload a paper').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'home-empty');
+
+  await phone.openTab('Search');
+  await expect(phone.getText('Nothing found')).toBeVisible();
+  await captureScreen(phone, 'search-empty-catalogue');
+
+  await phone.page.goto('/trending');
+  await expect(phone.getControl('Upload a paper')).toBeVisible();
+  await captureScreen(phone, 'trending-empty');
+});
+
+test('a crashed screen', async ({ phone }) => {
+  await phone.launchAsGuest();
+  await phone.interceptRequests(/^\/materials/, respondWithItems([{ id: 'malformed' }]));
+  await phone.openTab('Search');
+  await expect(phone.getText('Something went wrong')).toBeVisible();
+  await captureScreen(phone, 'crash');
 });
 
 test('not found', async ({ phone }) => {

@@ -30,9 +30,17 @@ test('queue', async ({ phone }) => {
   await expect(phone.getControl(/^All \(/, 'tab')).toBeVisible();
   await captureScreen(phone, 'moderation-queue');
 
-  await phone.pressControl(/^Courses/, 'tab');
+  // Other tests suggest courses in the same database.
+  await phone.interceptRequests(/^\/moderation$/, async (route) => {
+    const page = await (await route.fetch()).json();
+    const counts = Object.fromEntries(Object.keys(page.counts).map((kind) => [kind, 0]));
+    await route.fulfill({ json: { ...page, items: [], counts } });
+  });
+  await phone.page.reload();
+  await expect(phone.getControl('All', 'tab')).toBeVisible();
   await expect(phone.page.getByRole('progressbar')).toBeHidden();
   await captureScreen(phone, 'moderation-queue-empty');
+  await phone.restoreRequests();
   await captureRequestStates(phone, 'moderation-queue', '/moderation', /^\/moderation/);
 });
 

@@ -5,7 +5,10 @@ import { foldText } from './text';
 // Letters and digits are separate tokens, so "csc201", "CSC 201" and "Csc-201" are equal.
 const TOKEN_PATTERN = /\p{L}+|\d+(?:\.\d+)?/gu;
 const SESSION_PATTERN = /\b((?:19|20)\d\d)\s*[/-]\s*(?:\d\d){1,2}\b/;
-const TYPE_SYNONYMS = { past_question: 'pq exams examinations papers', note: 'handouts' };
+const TYPE_SYNONYMS = {
+  past_question: 'pq exams examinations papers and answers marking scheme',
+  note: 'handouts',
+};
 
 function tokenizeText(text) {
   return foldText(text).match(TOKEN_PATTERN) ?? [];

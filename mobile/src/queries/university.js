@@ -3,8 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useAppStore, useDependencies, useStudies } from '../context';
 import { formatLevel } from '../lib/materials';
 
-const STALE_TIME_MS = 60 * 60_000;
-
 /** A query whose last response is saved on the device, so that it has data offline. */
 function useSavedQuery(name, fetchData) {
   const { stores } = useDependencies();
@@ -18,7 +16,6 @@ function useSavedQuery(name, fetchData) {
     },
     initialData: savedResponse?.data,
     initialDataUpdatedAt: savedResponse?.fetchedAt,
-    staleTime: STALE_TIME_MS,
   });
 }
 

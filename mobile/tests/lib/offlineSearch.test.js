@@ -36,6 +36,7 @@ describe('searchMaterialsOffline', () => {
     ['heaps', ['note']],
     ['csc 201 past questions 2023', ['exam']],
     ['csc201 pq 2023/24', ['exam']],
+    ['data structures past question and answer', ['exam']],
     ['ede yoruba', ['yoruba']],
     ['yor130.1', ['yoruba']],
     ['Zuma Valley University heaps', ['note']],

@@ -19,6 +19,7 @@ import {
   Sheet,
   spacing,
   Tabs,
+  Text,
 } from '../../ui';
 
 const NO_FILTERS = {};
@@ -76,6 +77,7 @@ function SearchPicker({ initialText, onPick }) {
       </View>
       <SearchResultList
         search={search}
+        header={search.status === 'loading' && <Text variant="small">Searching…</Text>}
         renderItem={(material) => (
           <MaterialRow
             material={material}
