@@ -6,7 +6,7 @@ export function ActionTile({ icon, iconColor = 'primary', label, onPress, ...car
   return (
     <Card {...cardProps} onPress={() => onPress()} style={styles.tile}>
       <Icon icon={icon} size={22} color={iconColor} />
-      <Text variant="small" color="body" align="center">
+      <Text variant="small" color="body" align="center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Card>
