@@ -12,8 +12,14 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'artifacts/bundles');
 
 function exportBundles() {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // The Hermes compiler has no build for Linux on Arm, and bytecode adds no source to the maps.
-  const outputArguments = ['--no-bytecode', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+  // Neither bytecode (which Linux on Arm cannot build) nor minification changes the listed sources.
+  const outputArguments = [
+    '--no-bytecode',
+    '--no-minify',
+    '--source-maps',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+  ];
   runCommand('expo', ['export', ...platformArguments, ...outputArguments], {
     cwd: path.join(ROOT_DIRECTORY, 'mobile'),
     env: {

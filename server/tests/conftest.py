@@ -1,5 +1,7 @@
 import asyncio
+import os
 from contextlib import asynccontextmanager
+from pathlib import Path
 
 import httpx
 import pytest
@@ -91,10 +93,24 @@ def store_verifiers():
     return {}
 
 
+def create_test_app(database_url):
+    return create_app(create_settings(database_url, Path(os.devnull)), ConsoleMailer(), {})
+
+
+@pytest.fixture(scope="session")
+def shared_app(database_url):
+    """Building the routes takes longer than most tests, so tests share one application."""
+    return create_test_app(database_url)
+
+
 @pytest.fixture
-async def app(settings, mailer, store_verifiers, session_factory):
-    """The application without its lifespan, on the connection pool that the tests share."""
-    app = create_app(settings, mailer, store_verifiers)
+async def app(request, shared_app, settings, mailer, store_verifiers, session_factory):
+    """The application without its lifespan, with this test's settings, fakes and database."""
+    adds_routes = request.node.get_closest_marker("adds_routes") is not None
+    app = create_test_app(settings.database_url) if adds_routes else shared_app
+    app.state.settings = settings
+    app.state.mailer = mailer
+    app.state.store_verifiers = store_verifiers
     app.state.session_factory = session_factory
     return app
 

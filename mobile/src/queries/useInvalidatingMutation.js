@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+
 import { invalidateQueryKeys } from '../api/queryKeys';
 
 const STALE_DATA_STATUSES = [404, 409];

@@ -5,6 +5,8 @@ import pytest
 from dev.fake_store import create_fake_store_verifiers, router
 from tests.billing.constants import PLUS_PRODUCT_ID
 
+pytestmark = pytest.mark.adds_routes
+
 
 @pytest.fixture
 def store_verifiers(settings):

@@ -1,9 +1,12 @@
+import pytest
 from sqlalchemy import make_url
 
 from dev.database import get_database_url
 from pastwise.accounts.models import User
 from pastwise.core.database import DbSession
 from pastwise.core.errors import ConflictError
+
+pytestmark = pytest.mark.adds_routes
 
 
 async def test_error_response_rolls_the_request_back(app, client, factory):

@@ -4,6 +4,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from pastwise.core.errors import LimitExceededError
 from tests.responses import get_error
 
+pytestmark = pytest.mark.adds_routes
+
 
 @pytest.fixture
 def call_failing_endpoint(app, client):

@@ -12,6 +12,8 @@ from websockets import connect
 from dev.api_process import LOOPBACK_HOST
 from pastwise.core.logging import configure_logging
 
+pytestmark = pytest.mark.adds_routes
+
 EMAIL = "ngozi@example.com"
 CLIENT_ADDRESS = "203.0.113.7"
 PROXY_HEADERS = {"X-Forwarded-For": CLIENT_ADDRESS}
